@@ -27,8 +27,14 @@ export interface MidiSong {
   ticksPerBeat: number;
   /** Each track's events, in file order. */
   tracks: TimedEvent[][];
+  /** Each track's meta and SysEx events alone, in file order. */
+  annotations: TimedEvent[][];
+  /** Yamaha's XFIH and XFKM chunks, which follow the tracks; empty when absent. */
+  xfChunks: { information: TimedEvent[]; karaoke: TimedEvent[] };
   /** Sixteen lists, channel 1 first, each in order of onset. */
   notes: Note[][];
+  /** For each of the sixteen, whether it holds drums when its first note sounds. */
+  drums: boolean[];
   tempo: TempoMap;
   bars: BarMap;
   endTick: number;
