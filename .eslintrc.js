@@ -59,6 +59,7 @@ module.exports = {
   rules: {
     // MIDI and SoundFont data are bit fields.
     'no-bitwise': 'off',
+    curly: 'off',
     'no-void': ['error', { allowAsStatement: true }],
     // Colours and sizes come from the user's settings at run time.
     'react-native/no-inline-styles': 'off',

@@ -1,0 +1,24 @@
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Navigator } from './screens/Navigator';
+import { Shell } from './screens/Shell';
+import { StartFailure } from './screens/StartFailure';
+import { ServicesProvider } from './state/services';
+
+const renderFailure = (cause: string, retry: () => void) => (
+  <StartFailure cause={cause} onRetry={retry} />
+);
+
+export function App() {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <ServicesProvider renderFailure={renderFailure}>
+          <Shell>
+            <Navigator />
+          </Shell>
+        </ServicesProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

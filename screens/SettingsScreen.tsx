@@ -1,0 +1,5 @@
+import { Page } from '../controls/Page';
+
+export function SettingsScreen() {
+  return <Page title="Settings" />;
+}
