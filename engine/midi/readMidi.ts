@@ -96,7 +96,7 @@ function endOf({ notes, annotations, lastTick }: Timeline, tempo: TempoMap): num
     }
   }
   for (const track of annotations) {
-    const lastWord = track.findLast(event => event.type === 'lyrics');
+    const lastWord = track.filter(event => event.type === 'lyrics').pop();
     lastHeard = Math.max(lastHeard, lastWord?.tick ?? 0);
   }
   return Math.min(lastTick, Math.ceil(tempo.tickAt(tempo.msAt(lastHeard) + MAX_TAIL_MS)));

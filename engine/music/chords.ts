@@ -23,5 +23,7 @@ export function chordName(
   if (isNoChord(chord)) return chord.quality;
   const key = transposeKey(originalKey, keyOffset);
   const name = (pitch: number) => noteName(pitch + keyOffset, key, notation);
-  return name(chord.root) + chord.quality + (chord.bass === null ? '' : `/${name(chord.bass)}`);
+  // F with a sharp eleventh must not read as F sharp.
+  const quality = /^[#b]/.test(chord.quality) ? `(${chord.quality})` : chord.quality;
+  return name(chord.root) + quality + (chord.bass === null ? '' : `/${name(chord.bass)}`);
 }

@@ -1,0 +1,44 @@
+import { eventsOfKind, streamsOfKind, type TextEvent } from '../source';
+import { readMarks } from '../words/marks';
+import type { Dialect } from './types';
+
+/** RP-026's ways to name a character set: a tag, or a byte order mark. */
+const CHARSETS: [RegExp, string][] = [
+  [/^\{@jp\}/i, 'shift_jis'],
+  [/^\{@latin\}/i, 'windows-1252'],
+  [/^\{@utf-8\}/i, 'utf-8'],
+  [/^\xff\xfe/, 'utf-16le'],
+  [/^\xfe\xff/, 'utf-16be'],
+];
+/** A tag that is left open ends at the next one. */
+const TAG = /\{[@#][^{}]*\}?/g;
+
+const hasTag = ({ text }: TextEvent) => text.includes('{@') || text.includes('{#');
+
+/** GM karaoke (RP-017 and RP-026): a syllable in each lyric event, and CR or LF after a line. */
+export const gmKaraoke: Dialect = {
+  format: 'gm_karaoke',
+
+  charset(streams) {
+    const opening = streamsOfKind(streams, 'lyrics').flatMap(({ events }) => events.slice(0, 8));
+    return CHARSETS.find(([sign]) => opening.some(({ raw }) => sign.test(raw)))?.[1];
+  },
+
+  voices: ({ streams }) =>
+    streamsOfKind(streams, 'lyrics').map(({ events }) => {
+      if (!events.some(hasTag)) return readMarks(events, {});
+      const untagged = events.map(({ tick, text }) => ({ tick, text: text.replace(TAG, '') }));
+      return readMarks(untagged, { hasEscapes: true });
+    }),
+
+  names({ streams }) {
+    const tags = eventsOfKind(streams, 'lyrics')
+      .filter(hasTag)
+      .map(({ text }) => text)
+      .join('');
+    return {
+      title: /\{#title\s*=([^{}]*)/i.exec(tags)?.[1],
+      artist: /\{#artist\s*=([^{}]*)/i.exec(tags)?.[1],
+    };
+  },
+};

@@ -1,0 +1,37 @@
+import type { Voice } from '../dialects/types';
+import { countOf } from '../stats';
+import type { Syllable } from '../types';
+
+interface Conventions {
+  /** The dialect defines the slashes as line breaks, so even one is a break. */
+  isMarked?: boolean;
+  /** A backslash escapes the next character. Elsewhere "\never" starts a paragraph. */
+  hasEscapes?: boolean;
+}
+
+const ANY_MARK = /[/\\<>^\r&]/;
+const SLASH_AT_EDGE = /^\s*[/\\]+(?!['"])|[/\\]+\s*$/g;
+const ESCAPES: Record<string, string | undefined> = { r: '\n', n: '\n', t: ' ' };
+
+/**
+ * Turns control characters into plain breaks and spaces. The dialects borrow each other's marks so
+ * freely that one reader serves them all: a line breaks exactly where its mark stands.
+ */
+export function readMarks(events: Syllable[], { isMarked, hasEscapes }: Conventions): Voice {
+  const slashes = countOf(events, ({ text }) => text.search(SLASH_AT_EDGE) >= 0);
+  const returns = countOf(events, ({ text }) => text.includes('\r') || text.includes('\n'));
+  const slashBreaks = isMarked || slashes > Math.min(returns / 4, 3);
+
+  return events.map(({ tick, text }) => {
+    if (!ANY_MARK.test(text)) return { tick, text };
+    let plain = text.replace(/\r|&#x[AD];/g, '\n');
+    if (hasEscapes) plain = plain.replace(/\\([rnt{}[\]])/g, (_, sign) => ESCAPES[sign] ?? sign);
+    if (slashBreaks) plain = plain.replace(SLASH_AT_EDGE, '\n');
+    plain = plain
+      .replace(/\\(?=['"])/g, '')
+      .replace(/^\n?</, '\n')
+      .replace(/^(\n?)>+/, '$1')
+      .replace(/[\\^]/g, ' ');
+    return { tick, text: plain };
+  });
+}

@@ -1,0 +1,75 @@
+import type { Syllable } from '../types';
+
+/** Text with a tick for each character, so that it can be edited across the file's events. */
+export interface TimedText {
+  text: string;
+  ticks: number[];
+}
+
+export function joinPieces(pieces: Syllable[]): TimedText {
+  const ticks: number[] = [];
+  for (const { tick, text } of pieces) {
+    for (let i = 0; i < text.length; i++) ticks.push(tick);
+  }
+  return { text: pieces.map(piece => piece.text).join(''), ticks };
+}
+
+export function slice({ text, ticks }: TimedText, from: number, to?: number): TimedText {
+  return { text: text.slice(from, to), ticks: ticks.slice(from, to) };
+}
+
+/** `pattern` must be global. What is put in takes the tick of the start of what it replaces. */
+export function replace(
+  timed: TimedText,
+  pattern: RegExp,
+  replacement: string | ((match: RegExpMatchArray, tick: number) => string),
+): TimedText {
+  const matches = [...timed.text.matchAll(pattern)];
+  if (matches.length === 0) return timed;
+  const parts: string[] = [];
+  const ticks: number[] = [];
+  let from = 0;
+  const keepUpTo = (end: number) => {
+    parts.push(timed.text.slice(from, end));
+    for (let i = from; i < end; i++) ticks.push(timed.ticks[i]!);
+  };
+  for (const match of matches) {
+    keepUpTo(match.index);
+    const tick = timed.ticks[match.index]!;
+    const text = typeof replacement === 'string' ? replacement : replacement(match, tick);
+    parts.push(text);
+    for (let i = 0; i < text.length; i++) ticks.push(tick);
+    from = match.index + match[0].length;
+  }
+  keepUpTo(timed.text.length);
+  return { text: parts.join(''), ticks };
+}
+
+export function trim(timed: TimedText): TimedText {
+  const { text } = timed;
+  return slice(timed, text.length - text.trimStart().length, text.trimEnd().length);
+}
+
+export function splitLines(timed: TimedText): TimedText[] {
+  return [...timed.text.matchAll(/[^\n]+/g)]
+    .map(match => trim(slice(timed, match.index, match.index + match[0].length)))
+    .filter(line => line.text !== '');
+}
+
+export const firstTick = (line: TimedText) => line.ticks[0]!;
+export const lastTick = (line: TimedText) => line.ticks[line.ticks.length - 1]!;
+
+/** Spaces, closing punctuation and combining accents are not sung on their own. */
+const CLINGS = ' ,.;:!?)…\u0300\u0301\u0302\u0303\u0308\u0309\u0323';
+
+/** A syllable is a run of characters on one tick. */
+export function toSyllables({ text, ticks }: TimedText): Syllable[] {
+  const syllables: Syllable[] = [];
+  let start = 0;
+  for (let i = 1; i <= text.length; i++) {
+    if (i < text.length && (ticks[i]! <= ticks[start]! || CLINGS.includes(text[i]!))) continue;
+    syllables.push({ tick: ticks[start]!, text: text.slice(start, i) });
+    start = i;
+  }
+  return syllables;
+}
