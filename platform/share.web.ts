@@ -1,0 +1,2 @@
+/** A browser cannot speak SMB. */
+export const shareClient = null;
