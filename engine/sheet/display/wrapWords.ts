@@ -1,0 +1,91 @@
+import type { Labeller } from './labels';
+import type { Metrics } from './metrics';
+import { lyricEms } from './textWidth';
+import type { Word } from './types';
+import { freshPen, movePen, penReach, type Item } from './wordRow';
+
+export function itemsOf(word: Word, label: Labeller, metrics: Metrics): Item[] {
+  return word.map(({ text, ems, tick, chords }, i) => ({
+    text,
+    width: ems * metrics.lyricSize,
+    tick,
+    labels: chords.map(label),
+    startsWord: i === 0,
+  }));
+}
+
+/** Breaks a line between words, and inside a word only where that is wider than a row. */
+export function wrapWords(words: Item[][], width: number, metrics: Metrics): Item[][] {
+  const rows = fill(words, width, metrics);
+  if (rows.length === 1) return rows;
+  // Rows of like length read better than a full one and a stray word.
+  const whole = freshPen();
+  for (const word of words) for (const item of word) movePen(whole, item, metrics);
+  const even = penReach(whole) / rows.length;
+  for (const slack of [0.15, 0.5]) {
+    const evened = fill(words, even + slack * (width - even), metrics);
+    if (even < width && evened.length === rows.length && evened.every(isWhole)) return evened;
+  }
+  return rows;
+}
+
+const isWhole = (row: Item[]) => row[0]!.startsWord;
+
+function fill(words: Item[][], width: number, metrics: Metrics): Item[][] {
+  let row: Item[] = [];
+  let pen = freshPen();
+  const rows = [row];
+
+  function add(items: Item[], room: number): boolean {
+    const moved = { ...pen };
+    for (const item of items) movePen(moved, item, metrics);
+    if (penReach(moved) > room) return false;
+    row.push(...items);
+    pen = moved;
+    return true;
+  }
+  function breakRow() {
+    if (row.length > 0) rows.push((row = []));
+    pen = freshPen();
+  }
+
+  for (const word of words) {
+    if (add(word, width)) continue;
+    breakRow();
+    if (add(word, width)) continue;
+    const room = width - metrics.hyphen;
+    for (const part of word.flatMap(item => cutToFit(item, room, metrics))) {
+      if (add([part], room)) continue;
+      breakRow();
+      add([part], Infinity);
+    }
+  }
+  return rows;
+}
+
+/** Cuts a syllable that is wider than a row between letters, and its chords between names. */
+function cutToFit(item: Item, room: number, metrics: Metrics): Item[] {
+  let part: Item = { ...item, text: '', width: 0, labels: [] };
+  const parts = [part];
+  const startPart = (tick: number) =>
+    parts.push((part = { text: '', width: 0, tick, labels: [], startsWord: false }));
+
+  for (const character of item.text) {
+    const width = lyricEms(character) * metrics.lyricSize;
+    if (part.text !== '' && part.width + width > room) startPart(item.tick);
+    part.text += character;
+    part.width += width;
+  }
+
+  part = parts[0]!;
+  let reach = 0;
+  for (const label of item.labels) {
+    if (reach > 0 && reach + label.width > room) {
+      startPart(label.tick);
+      reach = 0;
+    }
+    part.labels.push(label);
+    reach += label.width + metrics.chordGap;
+  }
+  return parts;
+}

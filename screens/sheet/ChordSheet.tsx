@@ -1,0 +1,64 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { followOffset, lineAtOffset, lineAtTick } from '../../engine/sheet/display/scroll';
+import type { SheetClock } from '../../engine/sheet/types';
+import { Highlight } from './Highlight';
+import { useAtTick, usePlayhead } from './playhead';
+import { SheetLine } from './SheetLine';
+import { useSheetLook } from './sheetLook';
+import { useFollow } from './useFollow';
+import { useSheetLayout, type SheetSong } from './useSheetLayout';
+import { useSize, type Size } from './useSize';
+
+interface Props extends SheetSong {
+  clock: SheetClock;
+}
+
+/** Lyrics and chords in time with `clock`. It fills its parent. */
+export const ChordSheet = memo(function ChordSheetView(props: Props) {
+  const { size, ref, onLayout } = useSize();
+  return (
+    <View ref={ref} onLayout={onLayout} style={styles.fill}>
+      {size && <ScrollingSheet {...props} {...size} />}
+    </View>
+  );
+});
+
+function ScrollingSheet({ clock, width, height, ...song }: Props & Size) {
+  const look = useSheetLook();
+  const layout = useSheetLayout(song, width, look.metrics);
+  const playhead = usePlayhead(clock);
+  const current = useAtTick(playhead, tick => lineAtTick(layout, tick));
+  const target = useAtTick(playhead, tick => followOffset(layout, tick, height, look.metrics));
+  const { offset, scrollProps } = useFollow({ layout, target, viewHeight: height, clock });
+
+  const first = lineAtOffset(layout, offset - height / 2);
+  const last = lineAtOffset(layout, offset + 1.5 * height);
+  const currentLine = layout.lines[current];
+
+  return (
+    <Animated.ScrollView
+      testID="chord-sheet"
+      aria-label="Lyrics and chords"
+      showsVerticalScrollIndicator={false}
+      scrollsToTop={false}
+      // The room below lets the last line ride as high as the others.
+      contentContainerStyle={{ height: layout.height + 0.7 * height }}
+      {...scrollProps}
+    >
+      {currentLine && (
+        <Highlight line={currentLine} index={current} color={look.colors.highlight} />
+      )}
+      {layout.lines.slice(first, last + 1).map((line, i) => {
+        const index = first + i;
+        const standing = index < current ? 'past' : index > current ? 'coming' : 'current';
+        return (
+          <SheetLine key={index} line={line} standing={standing} playhead={playhead} look={look} />
+        );
+      })}
+    </Animated.ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
