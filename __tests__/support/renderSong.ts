@@ -1,25 +1,20 @@
 import * as webAudio from 'node-web-audio-api';
 import { readMidi } from '../../engine/midi/readMidi';
-import { asWritten, type Performance } from '../../engine/playback/performance';
-import { Sequencer } from '../../engine/playback/sequencer';
+import type { Performance } from '../../engine/playback/performance';
 import { openBank } from '../../engine/synth/bank/openBank';
 import type { Bank } from '../../engine/synth/bank/types';
 import { TICK_MS } from '../../engine/synth/context';
 import { Synth } from '../../engine/synth/synth';
 import { synthContext } from '../../engine/synth/webAudio';
 import type { Wave } from './audioAnalysis';
+import { controlsFor } from './playbackRig';
 import { rangesOf, soundFont } from './soundFontBuilder';
 
 const SAMPLE_RATE = 44100;
 /** How long after Play the synthesizer starts. */
 export const LEAD_IN = 0.12;
 
-export interface Controls {
-  sequencer: Sequencer;
-  synth: Synth;
-  /** Changes part of the performance. The melody is on channel 4. */
-  change(part: Partial<Performance>): void;
-}
+type Controls = ReturnType<typeof controlsFor> & { synth: Synth };
 
 export interface Rendering {
   seconds: number;
@@ -42,10 +37,8 @@ export async function renderSong(
     synthContext(audio, webAudio),
     bank ?? (await openBank(rangesOf(soundFont()))),
   );
-  const sequencer = new Sequencer(midi, synth, () => {});
-  let current = asWritten(midi.tempo.firstBpm);
-  const change = (part: Partial<Performance>) =>
-    sequencer.apply((current = { ...current, ...part }), 4);
+  const controls = { ...controlsFor(midi, synth), synth };
+  const { sequencer, change } = controls;
   await synth.prepare(midi, performance?.keyOffset ?? 0);
   change(performance ?? {});
   sequencer.play();
@@ -57,7 +50,7 @@ export async function renderSong(
     const tick = async () => {
       try {
         while (due[0] && Number(due[0][0]) < at - LEAD_IN + 0.001) {
-          await due.shift()![1]({ sequencer, synth, change });
+          await due.shift()![1](controls);
         }
         sequencer.pump();
       } finally {

@@ -10,9 +10,13 @@ const MAX_TABLE_BYTES = 4 * 1024 * 1024;
 const DRUM_BANK = 128;
 const NO_PRESETS = 'This SoundFont has no instruments in it.';
 
+export function checkBankSize(byteCount: number): void {
+  if (byteCount > MAX_BANK_BYTES) throw new Error('This SoundFont is larger than 500 MB.');
+}
+
 /** Reads a bank's tables, but none of its samples. Throws with the cause in a user's words. */
 export async function openBank(file: ByteRanges): Promise<Bank> {
-  if (file.size > MAX_BANK_BYTES) throw new Error('This SoundFont is larger than 500 MB.');
+  checkBankSize(file.size);
   const chunks = await findChunks(file);
   const table = async (tag: string, recordSize: number) => {
     const chunk = chunks.get(tag);
