@@ -1,6 +1,6 @@
 import type { Line, SheetClock } from '../engine/sheet/types';
 import type { AudienceFrame, Display } from '../platform/display';
-import { audienceFrame, BLANK_FRAME } from './audienceFrame';
+import { BLANK_FRAME, frameFinder } from './audienceFrame';
 import type { Notices } from './notices';
 import { Observable, type Observed } from './observable';
 
@@ -32,6 +32,7 @@ export function openAudience(
 ): Audience {
   const available = new Observable(false);
   const enabled = new Observable(false);
+  let frameAt = frameFinder([]);
   let drawn: AudienceFrame | null = null;
   let redraw: ReturnType<typeof setTimeout> | undefined;
   let leaveClock: (() => void) | undefined;
@@ -42,7 +43,7 @@ export function openAudience(
     clearTimeout(redraw);
     if (!enabled.get()) return;
     const song = showing.get();
-    const frame = song ? audienceFrame(song.lines, song.clock.tick()) : BLANK_FRAME;
+    const frame = song ? frameAt(song.clock.tick()) : BLANK_FRAME;
     if (!drawn || !isSameText(frame, drawn)) void tell(() => display.show(frame));
     drawn = frame;
     if (song?.clock.isRunning()) redraw = setTimeout(draw, REDRAW_MS);
@@ -50,6 +51,7 @@ export function openAudience(
 
   function followSong() {
     leaveClock?.();
+    frameAt = frameFinder(showing.get()?.lines ?? []);
     leaveClock = showing.get()?.clock.subscribe(draw);
     draw();
   }

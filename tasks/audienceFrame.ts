@@ -1,4 +1,4 @@
-import { countUpTo, tickOf } from '../engine/midi/search';
+import { positionFinder } from '../engine/sheet/display/position';
 import type { Line, Syllable } from '../engine/sheet/types';
 import type { AudienceFrame } from '../platform/display';
 
@@ -15,16 +15,18 @@ export const BLANK_FRAME: AudienceFrame = {
 
 const textOf = (syllables: Syllable[]) => syllables.map(syllable => syllable.text).join('');
 
-/** The words at a tick. Through an intro or a solo, the line to come waits unsung. */
-export function audienceFrame(lines: readonly Line[], tick: number): AudienceFrame {
-  const at = Math.max(0, countUpTo(lines, tick, line => line.startTick) - 1);
-  const [current, next] = lines.slice(at).filter(line => line.syllables.length > 0);
-  if (!current) return BLANK_FRAME;
-  const sung = countUpTo(current.syllables, tick, tickOf);
-  return {
-    ...BLANK_FRAME,
-    sung: textOf(current.syllables.slice(0, sung)),
-    unsung: textOf(current.syllables.slice(sung)),
-    next: textOf(next?.syllables ?? []),
+/** Gives the words at any tick. Through an intro or a solo, the line to come waits unsung. */
+export function frameFinder(lines: readonly Line[]): (tick: number) => AudienceFrame {
+  const positionAt = positionFinder(lines);
+  return tick => {
+    const { line, sung } = positionAt(tick);
+    const [current, next] = lines.slice(line).filter(({ syllables }) => syllables.length > 0);
+    if (!current) return BLANK_FRAME;
+    return {
+      ...BLANK_FRAME,
+      sung: textOf(current.syllables.slice(0, sung)),
+      unsung: textOf(current.syllables.slice(sung)),
+      next: textOf(next?.syllables ?? []),
+    };
   };
 }
