@@ -47,5 +47,5 @@ export const midiPorts: MidiPorts = {
       },
     };
   },
-  close: () => void opened?.close(),
+  close: () => opened?.close(),
 };

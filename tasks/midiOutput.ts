@@ -28,10 +28,10 @@ export function openMidiOutput(
   let held: PortName | null = null;
   /** The user has been told that the chosen port is not in use. */
   let fellBack = false;
-  let steps = Promise.resolve();
+  let steps: Promise<unknown> = Promise.resolve();
 
   const inTurn = (step: () => Promise<void>) => {
-    steps = steps.then(async () => void (await notices.attempt('MIDI output failed', step)));
+    steps = steps.then(() => notices.attempt('MIDI output failed', step));
   };
 
   function fallBack(reason: string) {

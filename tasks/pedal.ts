@@ -51,10 +51,10 @@ export function openPedal(access: MidiAccess, settings: LiveSettings): Pedal {
       if (!(await access.request())) learning.set(null);
     },
     stopLearning: () => learning.set(null),
-    forget: action => void settings.update({ pedalMap: bindingsBut(action) }),
+    forget: action => settings.update({ pedalMap: bindingsBut(action) }),
     onAction(listener) {
       listeners.add(listener);
-      return () => void listeners.delete(listener);
+      return () => listeners.delete(listener);
     },
   };
 }

@@ -36,8 +36,8 @@ function stage() {
   const display = {
     hint: '',
     watch: listener => (connect = listener),
-    show: async frame => void frames.push(words(frame)),
-    hide: async () => void frames.push('hidden'),
+    show: async frame => frames.push(words(frame)),
+    hide: async () => frames.push('hidden'),
   };
   const startedAt = new Observable<number | null>(null);
   const clock = {

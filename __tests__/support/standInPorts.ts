@@ -23,7 +23,7 @@ export class StandInPorts implements MidiPorts {
   async open(id: string, onLost: () => void) {
     if (this.heldByAnotherApp) return null;
     this.opened = id;
-    return { now: () => 0, send: () => void (this.opened === id || onLost()) };
+    return { now: () => 0, send: () => this.opened === id || onLost() };
   }
 
   close() {
