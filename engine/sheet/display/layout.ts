@@ -20,7 +20,7 @@ export function layOut(
     const top = bottom;
     const height = rows.reduce((total, row) => total + row.height, 2 * metrics.linePadding);
     bottom += height;
-    return { dueTick: phrase.dueTick, top, height, rows };
+    return { dueTick: phrase.dueTick, top, height, rows, rowTicks: rowTicks(rows, phrase) };
   });
   return { lines, height: bottom };
 }
@@ -31,4 +31,16 @@ function rowsOf(phrase: Phrase, label: Labeller, width: number, metrics: Metrics
   return wrapWords(words, width, metrics).map((items, i, rows) =>
     wordRow(items, rows[i + 1]?.[0], phrase.rightToLeft, metrics),
   );
+}
+
+/** Rows that were cut from one syllable would all start at once, so they share out its time. */
+function rowTicks(rows: Row[], { dueTick, endTick }: Phrase): number[] {
+  const ticks = rows.map(row => row.cues[0] ?? dueTick);
+  for (let i = 1; i < ticks.length; i++) {
+    const before = ticks[i - 1]!;
+    let later = i;
+    while (later < ticks.length && ticks[later]! <= before) later++;
+    if (later > i) ticks[i] = before + ((ticks[later] ?? endTick) - before) / (later - i + 1);
+  }
+  return ticks;
 }

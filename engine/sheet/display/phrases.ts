@@ -22,14 +22,14 @@ export function phrasesOf(lines: readonly Line[], bars: BarMap): Phrase[] {
   let sounding: ChordMark | undefined;
 
   return lines.map((line, i): Phrase => {
-    const dueTick = due[i]!;
+    const span = { dueTick: due[i]!, endTick: line.endTick };
     const held = sounding && !isNoChord(sounding) ? { ...write(sounding), repeat: true } : null;
     sounding = line.chords[line.chords.length - 1] ?? sounding;
-    if (line.instrumental) return { kind: 'bars', dueTick, bars: barsOf(line, bars, write, held) };
+    if (line.instrumental) return { kind: 'bars', ...span, bars: barsOf(line, bars, write, held) };
 
     const repeat = held && opensLine(held, line, lines[i - 1]!, bars) ? held : null;
     const rightToLeft = line.syllables.some(({ text }) => RIGHT_TO_LEFT.test(text));
-    return { kind: 'words', dueTick, words: wordsOf(line, write, repeat), rightToLeft };
+    return { kind: 'words', ...span, words: wordsOf(line, write, repeat), rightToLeft };
   });
 }
 
@@ -72,12 +72,17 @@ function wordsOf(line: Line, write: Write, repeat: WrittenChord | null): Word[] 
   return words;
 }
 
+/** Past this many bars on one line, those that change nothing are one last cell. */
+const MOST_BARS = 8;
+
 function barsOf(line: Line, bars: BarMap, write: Write, held: WrittenChord | null): Bar[] {
   const first = bars.barAt(line.startTick);
-  const last = Math.max(first, bars.barAt(line.endTick - 1));
+  const lastChange = bars.barAt(line.chords[line.chords.length - 1]?.tick ?? line.startTick);
+  const end = Math.max(first, bars.barAt(line.endTick - 1));
+  const last = Math.min(end, Math.max(lastChange, first + MOST_BARS - 1));
   const cells = Array.from({ length: last - first + 1 }, (_, i): Bar => ({
     tick: Math.max(line.startTick, bars.startOf(first + i)),
-    endTick: bars.startOf(first + i + 1),
+    endTick: first + i === last ? line.endTick : bars.startOf(first + i + 1),
     chords: [],
   }));
   if (held && held.untilTick > line.startTick + playedEarly(bars, line.startTick)) {

@@ -36,17 +36,18 @@ export function followOffset(
 
   let at = 0;
   let rowTop = line.top + linePadding;
-  while ((line.rows[at + 1]?.cues[0] ?? Infinity) <= tick) rowTop += line.rows[at++]!.height;
+  while ((line.rowTicks[at + 1] ?? Infinity) <= tick) rowTop += line.rows[at++]!.height;
   const row = line.rows[at]!;
   const endsLine = at === line.rows.length - 1;
-  const next = endsLine ? layout.lines[index + 1]?.rows[0] : line.rows[at + 1];
+  const [nextLine, nextAt] = endsLine ? [layout.lines[index + 1], 0] : [line, at + 1];
   const nextTop = rowTop + row.height + (endsLine ? 2 * linePadding : 0);
-  const showsNext = nextTop + (next?.height ?? 0) - viewHeight;
+  const showsNext = nextTop + (nextLine?.rows[nextAt]?.height ?? 0) - viewHeight;
 
   let offset = Math.max(line.top - RIDE * viewHeight, rowTop - UPPER_THIRD * viewHeight, showsNext);
   if (offset > rowTop) {
     // Two rows do not fit. The next takes over halfway through the last note of this one.
-    const handOver = ((row.cues[row.cues.length - 1] ?? 0) + (next?.cues[0] ?? Infinity)) / 2;
+    const lastNote = Math.max(line.rowTicks[at]!, ...row.cues);
+    const handOver = (lastNote + (nextLine?.rowTicks[nextAt] ?? Infinity)) / 2;
     offset = tick < handOver ? rowTop : Math.min(showsNext, nextTop);
   }
   return Math.max(0, Math.round(offset));

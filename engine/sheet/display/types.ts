@@ -28,7 +28,7 @@ export interface Bar {
 }
 
 /** A line as far as it can be set out without knowing key, sizes or width. */
-export type Phrase = { dueTick: number } & (
+export type Phrase = { dueTick: number; endTick: number } & (
   { kind: 'words'; words: Word[]; rightToLeft: boolean } | { kind: 'bars'; bars: Bar[] }
 );
 
@@ -91,6 +91,8 @@ export interface PlacedLine {
   top: number;
   height: number;
   rows: Row[];
+  /** For each row, in rising order, when the eye should be on it. */
+  rowTicks: number[];
 }
 
 export interface SheetLayout {

@@ -43,7 +43,7 @@ export function movePen(pen: Pen, item: Item, metrics: Metrics) {
     for (const label of item.labels) pen.chordEnd += metrics.chordGap + label.width;
     pen.chordInWord = true;
   }
-  if (item.text !== '') pen.textEnd = start + item.width;
+  if (item.text !== '' || pen.textEnd > 0) pen.textEnd = start + item.width;
 }
 
 const NO_BREAK_SPACE = '\u00a0';
@@ -70,9 +70,9 @@ export function wordRow(
     const chordInWord = pen.chordInWord;
     movePen(pen, item, metrics);
 
-    if (segment && opens && !item.startsWord) {
-      if (!chordInWord) segment.tail = segment.runs.splice(wordStart);
-      else if (pen.pushed) segment.hyphen = needsHyphen(segment, item);
+    if (segment && pen.pushed && !item.startsWord) {
+      if (chordInWord) segment.hyphen = needsHyphen(segment, item);
+      else segment.tail = segment.runs.splice(wordStart);
     }
     if (!segment || opens) {
       segments.push((segment = { labels: item.labels, runs: [], tail: [], hyphen: false }));
