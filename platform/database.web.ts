@@ -1,0 +1,21 @@
+import { openAsync } from '@op-engineering/op-sqlite';
+import type { Connection } from './connection';
+
+// op-sqlite starts every error with advice on HTTP headers, whatever the cause.
+const withoutAdvice = (error: Error) => error.message.replace(/^.*Original error: /, '');
+
+export async function connect(): Promise<Connection> {
+  const database = await openAsync({ name: 'library.sqlite' }).catch(error => {
+    throw new Error(
+      /Access Handle/i.test(error.message)
+        ? 'The app is open in another tab. Close that tab, then reload this one.'
+        : withoutAdvice(error),
+    );
+  });
+  return {
+    execute: (sql, parameters) =>
+      database.execute(sql, parameters).catch(error => {
+        throw new Error(withoutAdvice(error));
+      }),
+  };
+}

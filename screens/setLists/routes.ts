@@ -1,0 +1,4 @@
+export type SetListRoutes = {
+  AllSetLists: undefined;
+  SetList: { id: string };
+};

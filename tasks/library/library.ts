@@ -1,0 +1,52 @@
+import type { Repository } from '../../storage/repository';
+import type { Notices } from '../notices';
+import { Observable, type Observed } from '../observable';
+import type { Shares } from '../shares';
+import { songLoader } from './loadSong';
+import { Pacer } from './pacer';
+import { Reach } from './reach';
+import { installSamples } from './samples';
+import { Scanner } from './scanner';
+import { SongList } from './songList';
+import { sourceActions } from './sources';
+import { watchSources } from './watchSources';
+
+export type { LoadedSong } from './loadSong';
+
+interface Parts {
+  repository: Repository;
+  notices: Notices;
+  shares: Shares;
+}
+
+/** The user's songs, sources and set lists, and the work that keeps them up to date. */
+export async function openLibrary({ repository, notices, shares }: Parts) {
+  const pacer = new Pacer();
+  const workshop = { repository, pacer, reach: new Reach(repository.sources, shares, notices) };
+  const scanner = new Scanner(workshop, notices);
+  const list = new SongList(repository);
+  const revision = new Observable(0);
+
+  await notices.attempt('The sample songs could not be added', () => installSamples(repository));
+  await list.refresh();
+  repository.onWrite(() => {
+    revision.set(revision.get() + 1);
+    void list.refresh();
+  });
+
+  return {
+    /** Changes with every write, to songs, sources or set lists. */
+    revision: revision as Observed<number>,
+    list,
+    songs: repository.songs,
+    setLists: repository.setLists,
+    sources: sourceActions(workshop, scanner, shares),
+    loadSong: songLoader(workshop, scanner, notices),
+    setMelodyChannel: repository.songs.setMelodyChannel,
+    /** While a song plays, scans leave it more room. */
+    setPlaying: (playing: boolean) => pacer.playing.set(playing),
+    close: watchSources(workshop, scanner, notices),
+  };
+}
+
+export type Library = Awaited<ReturnType<typeof openLibrary>>;
