@@ -10,7 +10,7 @@ const { page, ink, sung, warning } = PALETTES.dark;
 const word = (left: number, right: number, top: number) =>
   `M${left + 3},${top} H${right - 3} a3,3 0 0 1 0,6 H${left + 3} a3,3 0 0 1 0,-6 Z`;
 const noteHead = (x: number, y: number) =>
-  `M${x - 5.6},${y + 2} a6,4.4 -20 0 1 11.2,-4 a6,4.4 -20 0 1 -11.2,4 Z`;
+  `M${x},${y} a6,4.4 -20 0 1 11.3,-4.1 a6,4.4 -20 0 1 -11.3,4.1 Z`;
 
 /**
  * Two notes in the chords' colour over a line of words, half sung. The grid is Android's: 108 units
@@ -18,8 +18,8 @@ const noteHead = (x: number, y: number) =>
  */
 const SHAPES = [
   { colour: warning, path: 'M47.6,55 V32.5 L69.7,27.5 V51 H66.7 V34.4 L50.6,38 V55 Z' },
-  { colour: warning, path: noteHead(44.8, 55.6) },
-  { colour: warning, path: noteHead(63.9, 51.6) },
+  { colour: warning, path: noteHead(39.1, 57.95) },
+  { colour: warning, path: noteHead(58.2, 53.95) },
   { colour: sung, path: word(30, 41, 67) },
   { colour: sung, path: word(44, 60, 67) },
   { colour: ink, path: word(63, 78, 67) },
