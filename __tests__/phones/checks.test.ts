@@ -52,9 +52,9 @@ describe('the module check', () => {
 
     test.each([
       ['Name("MidiPorts")', 'Name("Midi")', 'lacks the name MidiPorts'],
-      ['Function("flush")', 'Function("drain")', 'lacks the method flush'],
-      ['Function("flush")', '// Function("flush")', 'lacks the method flush'],
-      ['Function("flush")', 'AsyncFunction("flush")', 'undeclared async method flush'],
+      ['Function("now")', 'Function("time")', 'lacks the method now'],
+      ['Function("now")', '// Function("now")', 'lacks the method now'],
+      ['Function("now")', 'AsyncFunction("now")', 'undeclared async method now'],
       [', atMs: Double', '', 'lacks the method send of 2'],
       ['Events("onPortsChanged", ', 'Events(', 'lacks the event onPortsChanged'],
       ['sendEvent("onBytes"', 'sendEvent("onData"', 'lacks the sending of onBytes'],
