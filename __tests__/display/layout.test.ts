@@ -72,6 +72,11 @@ describe('wrapping', () => {
     expect(rowsOf([line])).toEqual(['[C]All the lamps are', 'burn[G]ing on the quay']);
   });
 
+  test('breaks where the singer breathes', () => {
+    const line = sung('Hold |on, |the |morning |boat |is |near |us');
+    expect(rowsOf([line])).toEqual(['Hold on,', 'the morning boat is near us']);
+  });
+
   test('breaks a word wider than the screen between syllables', () => {
     expect(rowsOf([sung('won|der|ful', { 480: 'G' })], large)).toEqual(['won-', '[G]derful']);
   });

@@ -20,9 +20,10 @@ export function BarRowView({ row, tick, look }: Props) {
     <View style={[styles.row, { height: row.height }]}>
       {row.cells.map((cell, i) => (
         <View key={i} testID="bar" style={[styles.row, { width: cell.width }]}>
-          {cell.barLine && <View style={barLine} />}
-          {cell.tick <= tick && tick < cell.endTick && (
+          {cell.tick <= tick && tick < cell.endTick ? (
             <View testID="lit-bar" style={[styles.lit, { borderColor: colors.sung }]} />
+          ) : (
+            cell.barLine && <View style={barLine} />
           )}
           {cell.labels.map((label, j) => (
             <ChordLabel
@@ -41,5 +42,13 @@ export function BarRowView({ row, tick, look }: Props) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  lit: { position: 'absolute', inset: 0, borderWidth: 3, borderRadius: 4 },
+  lit: {
+    position: 'absolute',
+    top: -2,
+    bottom: -2,
+    left: -1,
+    right: -2,
+    borderWidth: 3,
+    borderRadius: 4,
+  },
 });

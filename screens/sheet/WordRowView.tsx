@@ -15,11 +15,12 @@ export function WordRowView({ row, tick, look }: Props) {
   const flow = row.rightToLeft ? styles.leftwards : styles.rightwards;
   const colorAt = (start: number) => (start <= tick ? colors.sung : colors.unsung);
   const chordStrip = {
-    height: metrics.chordHeight,
+    height: row.wordsTop,
+    paddingTop: row.wordsTop - metrics.chordHeight,
     gap: metrics.chordGap,
     [row.rightToLeft ? 'paddingLeft' : 'paddingRight']: metrics.chordGap,
   };
-  const belowChords = row.hasChords && { paddingTop: metrics.chordHeight };
+  const belowChords = { paddingTop: row.wordsTop };
 
   const text = (runs: Run[]) => (
     <Text allowFontScaling={false} style={look.lyricText}>

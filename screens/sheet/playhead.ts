@@ -10,7 +10,7 @@ export interface Playhead {
 function playheadOf(clock: SheetClock): Playhead {
   const listeners = new Set<() => void>();
   // A song that waits at the top has sung nothing, not even a syllable on tick 0.
-  const read = () => (clock.isRunning() || clock.tick() > 0 ? clock.tick() : -1);
+  const read = () => clock.tick() || -1;
   let tick = read();
   let frame = 0;
   let leaveClock = () => {};

@@ -14,16 +14,15 @@ interface Box {
 const BARS_PER_ROW = 4;
 const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
 
-/** All of a line's bars on one row if they fit, else four, two or one to a row. */
+/** Four bars to a row, or five with a leftover. Where they do not fit: half as many, then one. */
 export function barRows(bars: Bar[], label: Labeller, width: number, metrics: Metrics): BarRow[] {
   const boxes = bars.flatMap(bar => boxesOf(bar, bar.chords.map(label), width, metrics));
   const fits = (row: Box[]) => sum(row.map(box => box.needs)) <= width;
-  const perRow = [boxes.length, BARS_PER_ROW, 2].find(n => inGroups(boxes, n).every(fits)) ?? 1;
-  // The two bars of a short last line stay under the first two of the line above.
-  const columns = perRow === boxes.length ? Math.max(perRow, BARS_PER_ROW) : perRow;
+  const most = boxes.length === BARS_PER_ROW + 1 ? boxes.length : BARS_PER_ROW;
+  const perRow = [most, Math.ceil(most / 2), 2].find(n => inGroups(boxes, n).every(fits)) ?? 1;
 
   return inGroups(boxes, perRow).map(row => {
-    const widths = shareOut(row, (width * row.length) / columns);
+    const widths = shareOut(row, (width * row.length) / perRow);
     const cells = row.map((box, i) => cellOf(box, widths[i]!, metrics));
     const starts = row.flatMap(box => [box, ...box.labels.filter(each => each.tick > box.tick)]);
     const height = metrics.chordHeight + 2 * metrics.barPadding;

@@ -28,9 +28,8 @@ export function layOut(
 function rowsOf(phrase: Phrase, label: Labeller, width: number, metrics: Metrics): Row[] {
   if (phrase.kind === 'bars') return barRows(phrase.bars, label, width, metrics);
   const words = phrase.words.map(word => itemsOf(word, label, metrics));
-  return wrapWords(words, width, metrics).map((items, i, rows) =>
-    wordRow(items, rows[i + 1]?.[0], phrase.rightToLeft, metrics),
-  );
+  const rows = wrapWords(words, width, metrics);
+  return rows.map((_, i) => wordRow(rows, i, phrase.rightToLeft, metrics));
 }
 
 /** Rows that were cut from one syllable would all start at once, so they share out its time. */

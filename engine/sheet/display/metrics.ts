@@ -18,6 +18,8 @@ export function metricsOf({ lyricSize, chordSize }: SheetSizes) {
     chordTextHeight,
     underline,
     chordHeight: chordTextHeight + underline,
+    /** Over chords that stand between two rows of words, so that they read with the lower. */
+    rowGap: Math.round(lyricSize / 5),
     chordGap: Math.ceil(0.4 * chordSize),
     space: lyricEms(' ') * lyricSize,
     hyphen: lyricEms('-') * lyricSize,

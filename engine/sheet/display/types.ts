@@ -73,8 +73,8 @@ interface RowBase {
 export interface WordRow extends RowBase {
   kind: 'words';
   segments: Segment[];
-  hasChords: boolean;
-  hasWords: boolean;
+  /** The height of the chords over the words; 0 in a row that has none. */
+  wordsTop: number;
   rightToLeft: boolean;
 }
 

@@ -49,10 +49,10 @@ export function movePen(pen: Pen, item: Item, metrics: Metrics) {
 const NO_BREAK_SPACE = '\u00a0';
 const DASH_AT_END = /[-\u2010-\u2015]$/;
 
-/** Sets out items that are known to fit. `next` is the first item of the next row. */
+/** Sets out one of a line's wrapped rows. */
 export function wordRow(
-  items: Item[],
-  next: Item | undefined,
+  rows: Item[][],
+  index: number,
   rightToLeft: boolean,
   metrics: Metrics,
 ): WordRow {
@@ -62,7 +62,7 @@ export function wordRow(
   let segment: Segment | undefined;
   let wordStart = 0;
 
-  for (const item of items) {
+  for (const item of rows[index]!) {
     const lastRun = segment?.runs[segment.runs.length - 1];
     // A phone may trim a plain space from the end of a text.
     if (item.startsWord && lastRun) lastRun.text += NO_BREAK_SPACE;
@@ -82,12 +82,12 @@ export function wordRow(
     cues.push(item.tick);
     for (const label of item.labels) if (label.tick > item.tick) cues.push(label.tick);
   }
+  const next = rows[index + 1]?.[0];
   if (segment && next && !next.startsWord) segment.hyphen = needsHyphen(segment, next);
 
-  const hasChords = pen.chordEnd > 0;
-  const hasWords = pen.textEnd > 0;
-  const height = (hasChords ? metrics.chordHeight : 0) + (hasWords ? metrics.lyricHeight : 0);
-  return { kind: 'words', segments, hasChords, hasWords, rightToLeft, height, cues };
+  const wordsTop = pen.chordEnd > 0 ? metrics.chordHeight + (index > 0 ? metrics.rowGap : 0) : 0;
+  const height = wordsTop + (pen.textEnd > 0 ? metrics.lyricHeight : 0);
+  return { kind: 'words', segments, wordsTop, rightToLeft, height, cues };
 }
 
 function needsHyphen({ runs }: Segment, next: Item): boolean {

@@ -17,19 +17,44 @@ export function itemsOf(word: Word, label: Labeller, metrics: Metrics): Item[] {
 /** Breaks a line between words, and inside a word only where that is wider than a row. */
 export function wrapWords(words: Item[][], width: number, metrics: Metrics): Item[][] {
   const rows = fill(words, width, metrics);
-  if (rows.length === 1) return rows;
-  // Rows of like length read better than a full one and a stray word.
-  const whole = freshPen();
-  for (const word of words) for (const item of word) movePen(whole, item, metrics);
-  const even = penReach(whole) / rows.length;
-  for (const slack of [0.15, 0.5]) {
-    const evened = fill(words, even + slack * (width - even), metrics);
-    if (even < width && evened.length === rows.length && evened.every(isWhole)) return evened;
-  }
-  return rows;
+  if (rows.length === 1 || !rows.every(isWhole)) return rows;
+  return (
+    (rows.length === 2 && atBreath(words, width, metrics)) || evenOut(words, rows, width, metrics)
+  );
 }
 
 const isWhole = (row: Item[]) => row[0]!.startsWord;
+
+function widthOf(words: Item[][], metrics: Metrics): number {
+  const pen = freshPen();
+  for (const word of words) for (const item of word) movePen(pen, item, metrics);
+  return penReach(pen);
+}
+
+const BREATH = /[,.;:!?…、。]$/;
+
+/** Two rows that part at a comma or the like, if there is one well inside the line. */
+function atBreath(words: Item[][], width: number, metrics: Metrics): Item[][] | null {
+  for (let count = words.length - 1; count > 0; count--) {
+    const last = words[count - 1]!;
+    if (!BREATH.test(last[last.length - 1]!.text)) continue;
+    const halves = [words.slice(0, count), words.slice(count)];
+    const widths = halves.map(half => widthOf(half, metrics));
+    if (widths.every(each => each <= width && each > width / 4))
+      return halves.map(half => half.flat());
+  }
+  return null;
+}
+
+/** Rows of like length read better than a full one and a stray word. */
+function evenOut(words: Item[][], rows: Item[][], width: number, metrics: Metrics): Item[][] {
+  const even = Math.min(width, widthOf(words, metrics) / rows.length);
+  for (const slack of [0.15, 0.5]) {
+    const evened = fill(words, even + slack * (width - even), metrics);
+    if (evened.length === rows.length && evened.every(isWhole)) return evened;
+  }
+  return rows;
+}
 
 function fill(words: Item[][], width: number, metrics: Metrics): Item[][] {
   let row: Item[] = [];
