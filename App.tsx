@@ -1,8 +1,10 @@
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Navigator } from './screens/Navigator';
+import { OnStage } from './screens/player/OnStage';
 import { Shell } from './screens/Shell';
 import { StartFailure } from './screens/StartFailure';
+import { GigProvider } from './state/gig/GigContext';
 import { ServicesProvider } from './state/services';
 
 const renderFailure = (cause: string, retry: () => void) => (
@@ -14,9 +16,12 @@ export function App() {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <ServicesProvider renderFailure={renderFailure}>
-          <Shell>
-            <Navigator />
-          </Shell>
+          <GigProvider>
+            <Shell>
+              <Navigator />
+              <OnStage />
+            </Shell>
+          </GigProvider>
         </ServicesProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -66,7 +66,7 @@ export function Button(props: Props) {
   );
 }
 
-export function ButtonRow({ children }: { children: ReactNode }) {
+export function ButtonRow({ children }: { children?: ReactNode }) {
   return <View style={styles.row}>{children}</View>;
 }
 

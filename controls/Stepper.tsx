@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Button } from './Button';
 import { Caption } from './Caption';
 
@@ -7,22 +7,23 @@ interface Props {
   /** Names the two buttons for screen readers: "Key down", "Key up". */
   name: string;
   heading: string;
+  buttonStyle?: ViewStyle;
   onStep(direction: -1 | 1): void;
   /** The value, as text or a field. */
   children: ReactNode;
 }
 
-export function Stepper({ name, heading, onStep, children }: Props) {
+export function Stepper({ name, heading, buttonStyle, onStep, children }: Props) {
   return (
     <View style={styles.stepper}>
-      <Button icon="minus" label={`${name} down`} onPress={() => onStep(-1)} />
+      <Button icon="minus" label={`${name} down`} style={buttonStyle} onPress={() => onStep(-1)} />
       <View style={styles.value}>
         <Caption kind="label" tone="muted" numberOfLines={1} style={styles.heading}>
           {heading}
         </Caption>
         {children}
       </View>
-      <Button icon="plus" label={`${name} up`} onPress={() => onStep(1)} />
+      <Button icon="plus" label={`${name} up`} style={buttonStyle} onPress={() => onStep(1)} />
     </View>
   );
 }

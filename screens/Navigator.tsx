@@ -5,8 +5,13 @@ import { FaultBarrier } from '../controls/FaultBarrier';
 import { Icon, type IconName } from '../controls/Icon';
 import { usePalette } from '../controls/palette';
 import { FONTS } from '../controls/typeScale';
+import { LibraryScreen } from './LibraryScreen';
+import { LicencesScreen } from './LicencesScreen';
+import { PlayerScreen } from './PlayerScreen';
 import type { RootRoutes, TabRoutes } from './routes';
+import { SetListsScreen } from './SetListsScreen';
 import { SettingsScreen } from './SettingsScreen';
+import { SourcesScreen } from './SourcesScreen';
 
 const Root = createNativeStackNavigator<RootRoutes>();
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -35,6 +40,21 @@ function Tabs() {
       }}
     >
       <Tab.Screen
+        name="Library"
+        component={LibraryScreen}
+        options={tab('Library', 'music-box-multiple')}
+      />
+      <Tab.Screen
+        name="SetLists"
+        component={SetListsScreen}
+        options={tab('Set Lists', 'playlist-music')}
+      />
+      <Tab.Screen
+        name="Player"
+        component={PlayerScreen}
+        options={tab('Player', 'play-circle-outline')}
+      />
+      <Tab.Screen
         name="Settings"
         component={SettingsScreen}
         options={tab('Settings', 'cog-outline')}
@@ -47,6 +67,14 @@ export function Navigator() {
   return (
     <Root.Navigator screenLayout={guarded} screenOptions={{ headerShown: false }}>
       <Root.Screen name="Tabs" component={Tabs} />
+      {/* A swipe along the seek bar or a mixer slider must not close the Player. */}
+      <Root.Screen
+        name="PushedPlayer"
+        component={PlayerScreen}
+        options={{ gestureEnabled: false }}
+      />
+      <Root.Screen name="Sources" component={SourcesScreen} />
+      <Root.Screen name="Licences" component={LicencesScreen} />
     </Root.Navigator>
   );
 }

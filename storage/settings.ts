@@ -26,6 +26,8 @@ export interface Settings {
   sheetDelayMs: number;
   /** The imported bank, relative to the app's bank folder; null for the built-in one. */
   soundfontPath: string | null;
+  /** What that file was called when it was picked. */
+  soundfontName: string | null;
   /** Null for the internal synthesizer. */
   outputPortId: string | null;
   pedalMap: PedalBinding[];
@@ -46,6 +48,7 @@ export function defaultSettings(onTablet: boolean): Settings {
     theme: 'dark',
     sheetDelayMs: 0,
     soundfontPath: null,
+    soundfontName: null,
     outputPortId: null,
     pedalMap: [],
   };

@@ -1,0 +1,3 @@
+import licences from '../assets/licences.json';
+
+export const LICENCES: { name: string; licence: string; text: string }[] = licences;

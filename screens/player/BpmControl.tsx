@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { StyleSheet, TextInput } from 'react-native';
+import { usePalette } from '../../controls/palette';
+import { Stepper } from '../../controls/Stepper';
+import { MAX_FONT_SCALE, TYPE_SCALE } from '../../controls/typeScale';
+import { shownBpm } from '../../state/gig/controlsReducer';
+import { useGig } from '../../state/gig/GigContext';
+import { barButton } from './barButton';
+
+export function BpmControl({ bpm }: { bpm: number }) {
+  const gig = useGig();
+  const palette = usePalette();
+  const [typed, setTyped] = useState<string | null>(null);
+
+  function takeTyped() {
+    if (typed !== null) gig.control({ type: 'typeBpm', text: typed });
+    setTyped(null);
+  }
+
+  return (
+    <Stepper
+      name="Tempo"
+      heading="BPM"
+      buttonStyle={barButton}
+      onStep={by => {
+        takeTyped();
+        gig.control({ type: 'stepBpm', by });
+      }}
+    >
+      <TextInput
+        aria-label="BPM"
+        value={typed ?? String(shownBpm(bpm))}
+        inputMode="decimal"
+        returnKeyType="done"
+        selectTextOnFocus
+        disableFullscreenUI
+        maxLength={8}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        hitSlop={{ top: 20, bottom: 4 }}
+        style={[TYPE_SCALE.button, styles.field, { color: palette.ink }]}
+        onChangeText={setTyped}
+        onBlur={takeTyped}
+      />
+    </Stepper>
+  );
+}
+
+const styles = StyleSheet.create({ field: { width: '100%', padding: 0, textAlign: 'center' } });

@@ -1,0 +1,26 @@
+import { Caption } from '../../controls/Caption';
+import { Stepper } from '../../controls/Stepper';
+import { keyName, parseKey, transposeKey } from '../../engine/music/keys';
+import { useGig, type CurrentSong } from '../../state/gig/GigContext';
+import { useSettings } from '../../state/settings';
+import { signed } from '../signed';
+import { barButton } from './barButton';
+
+export function KeyControl({ current }: { current: CurrentSong }) {
+  const gig = useGig();
+  const { notation } = useSettings();
+  const { keyOffset } = current.settings;
+  const key = transposeKey(parseKey(current.song.originalKey), keyOffset);
+  return (
+    <Stepper
+      name="Key"
+      heading={`KEY ${keyName(key, notation)}`}
+      buttonStyle={barButton}
+      onStep={by => gig.control({ type: 'stepKey', by })}
+    >
+      <Caption kind="button" testID="key-offset" aria-live="polite">
+        {signed(keyOffset)}
+      </Caption>
+    </Stepper>
+  );
+}

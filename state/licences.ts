@@ -1,0 +1,1 @@
+export { LICENCES } from '../platform/licences';
