@@ -2,6 +2,7 @@ import uuid from 'react-native-uuid';
 import { PARSED_VERSION } from '../engine/sheet/parseSong';
 import type { SongFacts } from '../engine/sheet/types';
 import { now, type Database, type Query } from './database';
+import { followChangedFiles, followMovedFiles } from './followFiles';
 import { insertSong, replaceFacts } from './songColumns';
 
 export interface Refusal {
@@ -63,6 +64,13 @@ function recordFile(query: Query, sourceId: string, finding: Finding) {
   );
 }
 
+const forgetFiles = (query: Query, sourceId: string, paths: string[]) =>
+  query(
+    'DELETE FROM files WHERE sourceId = ? AND path IN (SELECT value FROM json_each(?))',
+    sourceId,
+    JSON.stringify(paths),
+  );
+
 /** What scans have found. A song has as many copies as there are files with its hash. */
 export function fileStore(database: Database) {
   return {
@@ -86,12 +94,16 @@ export function fileStore(database: Database) {
         }
       }),
 
-    forget: (sourceId: string, paths: string[]) =>
-      database.write(
-        'DELETE FROM files WHERE sourceId = ? AND path IN (SELECT value FROM json_each(?))',
-        sourceId,
-        JSON.stringify(paths),
-      ),
+    forget: (sourceId: string, path: string) =>
+      database.transaction(query => forgetFiles(query, sourceId, [path])),
+
+    /** Ends a scan that saw the whole source: what it did not find is gone. */
+    settle: (sourceId: string, gonePaths: string[]) =>
+      database.transaction(async query => {
+        await forgetFiles(query, sourceId, gonePaths);
+        await followMovedFiles(query);
+        await followChangedFiles(query);
+      }),
 
     /** The likeliest to answer comes first. */
     copiesOf: (hash: string) =>

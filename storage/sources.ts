@@ -1,7 +1,7 @@
 import uuid from 'react-native-uuid';
 import { PARSED_VERSION } from '../engine/sheet/parseSong';
 import { now, type Database, type Stored } from './database';
-import { followChangedFiles, followMovedFiles } from './followFiles';
+import { followMovedFiles } from './followFiles';
 import { APP_FOLDER_ID } from './schema';
 import { removeSongs } from './songs';
 
@@ -21,7 +21,7 @@ export interface Source extends SourceAddress {
   status: 'ok' | 'unreachable' | 'scanning';
   /** Why it is unreachable, in words for the user. */
   offlineCause: string | null;
-  /** A scan was asked for and has not reached its end. */
+  /** It is new, or a scan found changes and has not reached its end. */
   scanDue: boolean;
   lastScanAt: string | null;
 }
@@ -95,11 +95,7 @@ export function sourceStore(database: Database) {
     beginScan: (id: string) => database.write('UPDATE sources SET scanDue = 1 WHERE id = ?', id),
 
     finishScan: (id: string) =>
-      database.transaction(async query => {
-        await followMovedFiles(query);
-        await followChangedFiles(query);
-        await query('UPDATE sources SET scanDue = 0, lastScanAt = ? WHERE id = ?', now(), id);
-      }),
+      database.write('UPDATE sources SET scanDue = 0, lastScanAt = ? WHERE id = ?', now(), id),
 
     /** What `remove` would take: the songs that have no copy elsewhere, and their entries. */
     async removalCost(id: string) {

@@ -11,7 +11,8 @@ export class MemoryDisk {
 
   async connect() {
     loading ??= nodeRequire('@sqlite.org/sqlite-wasm').default();
-    const { oo1 } = await loading;
+    const { oo1, config } = await loading;
+    config.warn = () => {};
     this.sqlite ??= new oo1.DB(':memory:');
     const session = this.session;
     return {

@@ -25,7 +25,7 @@ interface Props {
   song: Song;
   notation: Notation;
   height: number;
-  onOpen(song: Song): void;
+  onOpen(songId: string): void;
   onEdit(song: Song): void;
 }
 
@@ -34,7 +34,7 @@ function Row({ song, notation, height, onOpen, onEdit }: Props) {
   return (
     <ListRow
       testID="song-row"
-      onPress={() => onOpen(song)}
+      onPress={() => onOpen(song.id)}
       onLongPress={() => onEdit(song)}
       style={{ height, opacity: offline ? OFFLINE_OPACITY : 1 }}
     >

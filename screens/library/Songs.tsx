@@ -1,4 +1,4 @@
-import { useCallback, useLayoutEffect, useRef } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 import { FlatList, View } from 'react-native';
 import { Button } from '../../controls/Button';
 import { EmptyState } from '../../controls/EmptyState';
@@ -21,11 +21,6 @@ export function Songs({ onEdit }: { onEdit(song: Song): void }) {
   const scroller = useRef<FlatList<number>>(null);
 
   const { openSong } = useOpenInPlayer();
-  const latestOpen = useRef(openSong);
-  useLayoutEffect(() => {
-    latestOpen.current = openSong;
-  });
-  const onOpen = useCallback((song: Song) => latestOpen.current(song.id), []);
 
   useLayoutEffect(() => {
     scroller.current?.scrollToOffset({ offset: 0, animated: false });
@@ -50,7 +45,7 @@ export function Songs({ onEdit }: { onEdit(song: Song): void }) {
       renderItem={({ item }) => {
         const song = listing.songs.get(item);
         if (!song) return <View style={{ height }} />;
-        return <SongRow {...{ song, notation, height, onOpen, onEdit }} />;
+        return <SongRow {...{ song, notation, height, onEdit }} onOpen={openSong} />;
       }}
       ListFooterComponent={<ListEnd listing={listing} />}
       onScroll={({ nativeEvent }) =>

@@ -3,10 +3,9 @@ import { Caption } from '../../controls/Caption';
 import { ListRow } from '../../controls/ListRow';
 import type { SetListEntry } from '../../state/setLists';
 import { MissingBadge, OFFLINE_OPACITY } from '../library/Badge';
+import { signed } from '../signed';
 
 export const ENTRY_TEXT_HEIGHT = 72;
-
-const signed = (offset: number) => (offset > 0 ? `+${offset}` : String(offset).replace('-', '−'));
 
 function settingsOf({ keyOffset, bpm, songBpm }: SetListEntry) {
   const change = Math.round(bpm) - Math.round(songBpm);

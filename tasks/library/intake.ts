@@ -9,7 +9,7 @@ import type { Pacer } from './pacer';
 import type { ScanProgress } from './progress';
 
 const SAVE_EVERY_MS = 1000;
-const MOST_PER_SAVE = 100;
+const MOST_PER_SAVE = 50;
 
 type Refused = { refusal: string };
 
@@ -40,17 +40,20 @@ export async function examine(
 export class Batch {
   private findings: Finding[] = [];
   private savedAt = Date.now();
+  private saving?: Promise<void>;
 
   constructor(private readonly record: (findings: Finding[]) => Promise<void>) {}
 
   async add(finding: Finding) {
     const count = this.findings.push(finding);
     if (count >= MOST_PER_SAVE || Date.now() - this.savedAt >= SAVE_EVERY_MS) await this.save();
+    // Parsing on meanwhile would hold up each statement, and the screen's queries behind them.
+    else await this.saving;
   }
 
   async save() {
     this.savedAt = Date.now();
-    if (this.findings.length > 0) await this.record(this.findings.splice(0));
+    if (this.findings.length > 0) await (this.saving = this.record(this.findings.splice(0)));
   }
 }
 

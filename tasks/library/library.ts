@@ -42,7 +42,6 @@ export async function openLibrary({ repository, notices, shares }: Parts) {
     setLists: repository.setLists,
     sources: sourceActions(workshop, scanner, shares),
     loadSong: songLoader(workshop, scanner, notices),
-    setMelodyChannel: repository.songs.setMelodyChannel,
     /** While a song plays, scans leave it more room. */
     setPlaying: (playing: boolean) => pacer.playing.set(playing),
     close: watchSources(workshop, scanner, notices),

@@ -54,7 +54,7 @@ export function songLoader({ repository, reach }: Workshop, scanner: Scanner, no
       if (stampOf(stat) === copy.stamp || (await hashOf(bytes)) === song.fileHash) return bytes;
     } catch (error) {
       if (await reach.isLost(source, error)) throw new SourceOffline();
-      if (error instanceof FileMissing) await repository.files.forget(source.id, [copy.path]);
+      if (error instanceof FileMissing) await repository.files.forget(source.id, copy.path);
       throw error;
     }
     throw new FileChanged();

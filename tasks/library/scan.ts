@@ -19,8 +19,8 @@ export interface Workshop {
 class SourceLost extends Error {}
 
 /**
- * Brings the library in step with a source. If the source vanishes, the scan stays due and no
- * song is marked missing; the next one reads only what this one did not save.
+ * Brings the library in step with a source, and resolves to whether it got to the end. If the
+ * source vanishes no song is marked missing, and the next scan reads only what this one did not save.
  */
 export async function scan(workshop: Workshop, source: Source, tally: ScanProgress) {
   const { repository, reach, pacer } = workshop;
@@ -29,8 +29,12 @@ export async function scan(workshop: Workshop, source: Source, tally: ScanProgre
   const restore = source.lastScanAt === null;
   const batch = new Batch(findings => repository.files.record(source.id, findings, restore));
 
-  async function explain(error: unknown) {
+  async function confirmReachable() {
     if (!(await reach.check(source))) throw new SourceLost();
+  }
+
+  async function explain(error: unknown) {
+    await confirmReachable();
     return `It could not be read: ${causeOf(error)}`;
   }
 
@@ -43,7 +47,7 @@ export async function scan(workshop: Workshop, source: Source, tally: ScanProgre
   }
 
   try {
-    if (!(await reach.check(source))) return;
+    await confirmReachable();
     const unseen = await repository.files.stamps(source.id);
     const changed: FoundFile[] = [];
     const onFile = (file: FoundFile) => {
@@ -53,17 +57,22 @@ export async function scan(workshop: Workshop, source: Source, tally: ScanProgre
       unseen.delete(file.path);
     };
     const closedFolders = await walk(files, { onFile, explain });
-    await takeIn({ pacer, batch, tally }, changed, READS_AT_ONCE, find);
-
-    // A drive that was pulled can list as empty, so ask once more before anything is called gone.
-    if (!(await reach.check(source))) return;
     const gone = [...unseen.keys()].filter(
       path => !closedFolders.some(folder => path.startsWith(folder.path)),
     );
-    await repository.files.record(source.id, closedFolders, false);
-    await repository.files.forget(source.id, gone);
+
+    if (source.scanDue || changed.length + closedFolders.length + gone.length > 0) {
+      await repository.sources.beginScan(source.id);
+      await takeIn({ pacer, batch, tally }, changed, READS_AT_ONCE, find);
+      // A drive that was pulled can list as empty, so ask once more before anything is called gone.
+      await confirmReachable();
+      await repository.files.record(source.id, closedFolders, false);
+      await repository.files.settle(source.id, gone);
+    }
     await repository.sources.finishScan(source.id);
+    return true;
   } catch (error) {
-    if (!(error instanceof SourceLost)) throw error;
+    if (error instanceof SourceLost) return false;
+    throw error;
   }
 }

@@ -14,6 +14,8 @@ export class Scanner {
   readonly busy = new Observable<string[]>([]);
   /** What the last pick of files left out. */
   readonly refusedPicks = new Observable<Refusal[]>([]);
+  /** The sources that were out of reach when their scan needed them. */
+  readonly interrupted = new Set<string>();
   private readonly lastJobs = new Map<string, Promise<void>>();
   private readonly waitingScans = new Map<string, Promise<void>>();
 
@@ -29,9 +31,9 @@ export class Scanner {
       this.waitingScans.get(sourceId) ??
       this.enqueue(sourceId, 'The scan stopped', async tally => {
         this.waitingScans.delete(sourceId);
-        await sources.beginScan(sourceId);
+        this.interrupted.delete(sourceId);
         const source = await sources.get(sourceId);
-        if (source) await scan(this.workshop, source, tally);
+        if (source && !(await scan(this.workshop, source, tally))) this.interrupted.add(sourceId);
       });
     this.waitingScans.set(sourceId, waiting);
     return waiting;

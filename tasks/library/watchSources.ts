@@ -14,8 +14,8 @@ export function watchSources({ repository, reach }: Workshop, scanner: Scanner, 
 
   async function check(source: Source) {
     if (source.kind === 'app_folder' || reach.needsUser(source)) return;
-    const isBack = (await reach.check(source)) && source.status === 'unreachable';
-    if (isBack && source.scanDue) await scanner.scan(source.id);
+    const answers = await reach.check(source);
+    if (answers && scanner.interrupted.has(source.id)) await scanner.scan(source.id);
   }
 
   async function resume() {
