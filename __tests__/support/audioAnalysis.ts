@@ -35,26 +35,36 @@ export function sharpestBend({ samples }: Wave): number {
 }
 
 /** The amplitude of the sine at one frequency. */
-export function strengthAt({ samples, sampleRate }: Wave, hertz: number): number {
-  let real = 0;
-  let imaginary = 0;
-  for (let i = 0; i < samples.length; i++) {
-    const windowed = samples[i]! * (1 - Math.cos((2 * Math.PI * i) / samples.length));
-    real += windowed * Math.cos((2 * Math.PI * hertz * i) / sampleRate);
-    imaginary += windowed * Math.sin((2 * Math.PI * hertz * i) / sampleRate);
-  }
-  return (2 * Math.hypot(real, imaginary)) / samples.length;
+export const strengthAt = (wave: Wave, hertz: number) => spectrumOf(wave)(hertz);
+
+/** Goertzel's recurrence, under a Hann window. */
+function spectrumOf({ samples, sampleRate }: Wave): (hertz: number) => number {
+  const { length } = samples;
+  const { cos, PI } = Math;
+  const windowed = Float64Array.from(samples, (x, i) => x * (1 - cos((2 * PI * i) / length)));
+  return hertz => {
+    const feedback = 2 * cos((2 * PI * hertz) / sampleRate);
+    let last = 0;
+    let before = 0;
+    for (let i = 0; i < length; i++) {
+      const next = windowed[i]! + feedback * last - before;
+      before = last;
+      last = next;
+    }
+    return (2 * Math.sqrt(Math.abs(last ** 2 + before ** 2 - feedback * last * before))) / length;
+  };
 }
 
 export const hertzOf = (key: number) => 440 * 2 ** ((key - 69) / 12);
 
 /** The strongest tone between two keys, as a MIDI key with a fraction. Give it 50 to 300 ms. */
 export function pitchOf(wave: Wave, lowKey = 36, highKey = 108): number {
+  const spectrum = spectrumOf(wave);
   const resolution = wave.sampleRate / wave.samples.length;
   const strongest = (from: number, to: number, step: number) => {
     let best = { hertz: NaN, strength: 0 };
     for (let hertz = from; hertz <= to; hertz += step) {
-      const strength = strengthAt(wave, hertz);
+      const strength = spectrum(hertz);
       if (strength > best.strength) best = { hertz, strength };
     }
     return best.hertz;

@@ -3,7 +3,7 @@ import type { StrictEngine } from './strictAudio';
 
 const MAX_WAITING_EVENTS = 64;
 /** KEY from −24 to +24 under a held note, a full bend and vibrato, on top of a voice's own pitch. */
-const MODULATION_CENTS = 4800 + 2400;
+const MODULATION_CENTS = 4800 + 3600 + 50;
 
 export function refuse(why: string): never {
   throw new Error(`On a phone, ${why}.`);

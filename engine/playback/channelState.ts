@@ -27,7 +27,8 @@ export const CC = {
 
 export const CENTRE = 64;
 export const DEFAULT_BEND_RANGE = 2;
-const MAX_BEND_RANGE = 24;
+/** Three octaves, for bend and tuning together. */
+const MAX_CENTS = 3600;
 const NO_PARAMETER = 0x3fff;
 const RPN = { bendRange: 0, fineTuning: 1, coarseTuning: 2 };
 
@@ -54,7 +55,18 @@ export interface ChannelSound {
   modulation: number;
 }
 
-export const restingSound = (channel: number) => new ChannelState(channel).sound(1);
+/** What SysEx sets for all channels at once, as fourteen-bit values. */
+export const RESTING_MASTER = {
+  volume: 0x3fff,
+  fineTuning: CENTRE << 7,
+  coarseTuning: CENTRE << 7,
+};
+export type MasterSettings = typeof RESTING_MASTER;
+
+/** In semitones. */
+const tuning = (fine: number, coarse: number) => fine / 8192 - 1 + (coarse >> 7) - CENTRE;
+
+export const restingSound = (channel: number) => new ChannelState(channel).sound(RESTING_MASTER);
 
 /** Follows one channel's programs and controllers, as General MIDI defines them. */
 export class ChannelState {
@@ -86,17 +98,17 @@ export class ChannelState {
     return false;
   }
 
-  sound(masterVolume: number): ChannelSound {
+  sound(master: MasterSettings): ChannelSound {
     const range = this.parameters[RPN.bendRange]!;
     const semitones =
-      this.bend * Math.min((range >> 7) + (range & 0x7f) / 100, MAX_BEND_RANGE) +
-      (this.parameters[RPN.fineTuning]! / 8192 - 1) +
-      ((this.parameters[RPN.coarseTuning]! >> 7) - CENTRE);
+      this.bend * ((range >> 7) + (range & 0x7f) / 100) +
+      tuning(this.parameters[RPN.fineTuning]!, this.parameters[RPN.coarseTuning]!) +
+      tuning(master.fineTuning, master.coarseTuning);
     return {
       channel: this.channel,
       levels: this.levels,
-      expression: (this.expression / 127) * masterVolume,
-      cents: semitones * 100,
+      expression: (this.expression / 127) * ((master.volume >> 7) / 127),
+      cents: Math.max(-MAX_CENTS, Math.min(semitones * 100, MAX_CENTS)),
       modulation: this.modulation / 127,
     };
   }

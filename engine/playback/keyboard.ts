@@ -20,8 +20,8 @@ export class Keyboard {
   private sustained: ScoreNote[] = [];
 
   /**
-   * `unpaired` counts each pitch's note-ons less its note-offs. Where they pair up, overlapping
-   * notes end in the order that they began. Where they don't, that order would leave every later
+   * `unpaired` counts each pitch's note-ons that get no note-off. Where all do, overlapping
+   * notes end in the order that they began. Elsewhere that order would leave every later
    * note hanging, so a note-off ends the latest.
    */
   constructor(private readonly unpaired: readonly number[]) {}

@@ -1,5 +1,6 @@
 import { CC } from './channelState';
-import type { Message, Score, ScoreNote } from './score';
+import type { Cue, Message, Score } from './score';
+import type { Place } from './sink';
 import { channelDefaults, condensed, secondsToSend, wireBytes } from './wire';
 
 /** Going back by less than this is going on from a Stop, whose queued messages were ahead. */
@@ -15,9 +16,8 @@ export class PortSetup {
   private reached: { score: Score; ms: number } | null = null;
 
   /** Returns the time at which the last of them will have arrived. */
-  plan(score: Score, played: number, levels: Bytes[], from: number): number {
+  plan(score: Score, { ms, played }: Place, levels: Bytes[], from: number): number {
     const history = score.cues.slice(0, played);
-    const ms = score.cues[played]?.ms ?? history[played - 1]?.ms ?? 0;
     const { reached } = this;
     const resumes = played > 0 && reached?.score === score && reached.ms - ms < RESUME_MS;
     // Resending a whole song's resets and SysEx would make Play slow. Stop did lift the pedals.
@@ -56,7 +56,7 @@ export class PortSetup {
   }
 }
 
-function isPedal(cue: Message | ScoreNote): boolean {
+function isPedal(cue: Cue): boolean {
   return (
     cue.kind === 'message' &&
     cue.event.type === 'controller' &&

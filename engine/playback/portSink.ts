@@ -4,7 +4,7 @@ import type { ChannelLevels } from './performance';
 import { PortNotes } from './portNotes';
 import { PortSetup } from './portSetup';
 import { soundsAfter, type Message, type Score } from './score';
-import type { MidiSink, PlacedNote } from './sink';
+import type { MidiSink, Place, PlacedNote } from './sink';
 import { transposed } from './transpose';
 import { control, RESET_SECONDS, wireBytes } from './wire';
 
@@ -45,15 +45,15 @@ export class PortSink implements MidiSink {
     return this.port.now();
   }
 
-  begin(score: Score, played: number): number {
+  begin(score: Score, place: Place): number {
     this.notes.liftAll(this.edge);
     this.isOpen = true;
     this.channels = score.channels;
-    this.sounds = soundsAfter(score, played);
+    this.sounds = soundsAfter(score, place.played);
     const levels = this.channels.flatMap(channel =>
       LEVEL_NAMES.map(name => () => this.levelBytes(channel, name)),
     );
-    this.startAt = this.setup.plan(score, played, levels, this.edge) + START_DELAY;
+    this.startAt = this.setup.plan(score, place, levels, this.edge) + START_DELAY;
     return this.startAt;
   }
 
@@ -91,7 +91,7 @@ export class PortSink implements MidiSink {
     const at = this.edge;
     // With the pedal down, the old key would ring on under the new one.
     const pedals = [...this.pedals];
-    for (const [channel] of pedals) this.send(control(channel, CC.sustain, 0), at);
+    this.liftPedals(at);
     this.notes.restrike(at);
     for (const [channel, value] of pedals) this.send(control(channel, CC.sustain, value), at);
   }
@@ -116,6 +116,11 @@ export class PortSink implements MidiSink {
     return from;
   }
 
+  ringOut(): void {
+    this.isOpen = false;
+    this.liftPedals(this.edge);
+  }
+
   silence(at = this.now()): void {
     this.flush(at);
     this.setup.abandon();
@@ -135,6 +140,10 @@ export class PortSink implements MidiSink {
   /** The first moment that nothing already sent can override. */
   private get edge(): number {
     return Math.max(this.now(), this.lastSentAt);
+  }
+
+  private liftPedals(at: number): void {
+    for (const channel of [...this.pedals.keys()]) this.send(control(channel, CC.sustain, 0), at);
   }
 
   private sendLevels(before: readonly Strip[], at: number): void {

@@ -1,7 +1,7 @@
 import { DrumTracker, resetModeOf } from '../midi/drums';
 import type { MidiSong, TimedEvent } from '../midi/types';
-import { CC, CHANNELS, ChannelState, restingSound } from './channelState';
-import type { ChannelSound, Patch } from './channelState';
+import { CC, CHANNELS, ChannelState, RESTING_MASTER, restingSound } from './channelState';
+import type { ChannelSound, MasterSettings, Patch } from './channelState';
 import { Keyboard, type ScoreNote } from './keyboard';
 
 export type { ScoreNote };
@@ -44,8 +44,13 @@ export function soundsAfter({ cues }: Score, count: number): ChannelSound[] {
 
 const NO_SOUNDS: readonly ChannelSound[] = [];
 const freshStates = () => CHANNELS.map(channel => new ChannelState(channel));
-const isMasterVolume = (data: ArrayLike<number>) =>
-  data[0] === 0x7f && data[2] === 0x04 && data[3] === 0x01 && data.length > 5;
+const DEVICE_CONTROLS: Partial<Record<number, keyof MasterSettings>> = {
+  1: 'volume',
+  3: 'fineTuning',
+  4: 'coarseTuning',
+};
+const deviceControlOf = (data: ArrayLike<number>) =>
+  data[0] === 0x7f && data[2] === 0x04 && data.length > 5 ? DEVICE_CONTROLS[data[3]!] : undefined;
 
 class ScoreWriter {
   readonly score: Score;
@@ -53,7 +58,7 @@ class ScoreWriter {
   private readonly keyboards: Keyboard[];
   private states = freshStates();
   private patches: (Patch | undefined)[] = [];
-  private masterVolume = 1;
+  private master = RESTING_MASTER;
 
   constructor(private readonly midi: MidiSong) {
     this.score = { cues: [], channels: CHANNELS.filter(channel => midi.notes[channel]!.length) };
@@ -99,21 +104,22 @@ class ScoreWriter {
       if (allSoundOff || event.controllerType >= CC.allNotesOff) keyboard.liftAll(ms, true);
       if (allSoundOff || !state.sustain) keyboard.liftPedal(ms);
     }
-    return changed ? [state.sound(this.masterVolume)] : NO_SOUNDS;
+    return changed ? [state.sound(this.master)] : NO_SOUNDS;
   }
 
   private followSysEx(data: ArrayLike<number>, ms: number): readonly ChannelSound[] {
     this.patches = [];
+    const setting = deviceControlOf(data);
     if (resetModeOf(data)) {
       this.states = freshStates();
-      this.masterVolume = 1;
+      this.master = RESTING_MASTER;
       for (const keyboard of this.keyboards) keyboard.liftPedal(ms);
-    } else if (isMasterVolume(data)) {
-      this.masterVolume = (data[5]! & 0x7f) / 127;
+    } else if (setting) {
+      this.master = { ...this.master, [setting]: ((data[5]! & 0x7f) << 7) | (data[4]! & 0x7f) };
     } else {
       return NO_SOUNDS;
     }
-    return this.states.map(state => state.sound(this.masterVolume));
+    return this.states.map(state => state.sound(this.master));
   }
 
   private patchOf(channel: number): Patch {
@@ -133,8 +139,11 @@ function playableEvents({ tracks, endTick }: MidiSong) {
     for (let i = 0; i < track.length; i++) {
       const event = track[i]!;
       if ('meta' in event || event.tick > endTick) continue;
-      if (event.type === 'noteOn') unpaired[event.channel]![event.noteNumber]!++;
-      else if (event.type === 'noteOff') unpaired[event.channel]![event.noteNumber]!--;
+      if (event.type === 'noteOn' || event.type === 'noteOff') {
+        const counts = unpaired[event.channel]!;
+        if (event.type === 'noteOn') counts[event.noteNumber]!++;
+        else if (counts[event.noteNumber]! > 0) counts[event.noteNumber]!--;
+      }
       unsorted.push(event);
     }
   }

@@ -57,13 +57,13 @@ export class Sequencer {
     const fed = countUpTo(score.cues, restingMs - ROUNDING_MS, msOf);
     sink.setKey(this.keyOffset);
     sink.setStrips(this.strips);
-    const start = sink.begin(score, fed);
+    const start = sink.begin(score, { ms: restingMs, played: fed });
     const clock = new SongClock(start, restingMs, this.rate);
     this.run = { clock, fed, closed: false };
     for (let i = 0; i < fed; i++) {
       const cue = score.cues[i]!;
       if (cue.kind !== 'note' || cue.keyUpMs <= restingMs) continue;
-      const held = { ...place(cue, clock), at: start };
+      const held = { ...placeNote(cue, clock), at: start };
       if (isWorthStriking(held, start)) sink.note(held);
     }
     this.pump();
@@ -140,7 +140,7 @@ export class Sequencer {
       if (cue.kind === 'message') {
         this.sink.message(cue, at);
       } else {
-        const placed = place(cue, clock);
+        const placed = placeNote(cue, clock);
         if (!isMissed(placed, now)) this.sink.note(placed);
       }
     }
@@ -169,15 +169,15 @@ export class Sequencer {
     if (wasPlaying) this.play();
   }
 
-  /** The last notes ring out: each has its end already. */
   private halt(): void {
+    if (this.run && !this.run.closed) this.sink.ringOut();
     this.run = null;
     this.restingMs = this.isLimited ? this.limitMs : 0;
     this.onHalt(this.isLimited ? 'limit' : 'end');
   }
 }
 
-function place(note: ScoreNote, clock: SongClock): PlacedNote {
+function placeNote(note: ScoreNote, clock: SongClock): PlacedNote {
   return {
     note,
     at: clock.timeOf(note.ms),

@@ -1,6 +1,12 @@
 import type { Strip } from './mixer';
 import type { Message, Score, ScoreNote } from './score';
 
+export interface Place {
+  ms: number;
+  /** How many of the score's cues lie before it. */
+  played: number;
+}
+
 /** A note placed on a sink's clock, in seconds. */
 export interface PlacedNote {
   note: ScoreNote;
@@ -21,8 +27,8 @@ export interface MidiSink {
   now(): number;
   /** The same clock for the eye: what is being heard, moving evenly. */
   playhead(): number;
-  /** Gets ready as if the first `played` cues had been played. Returns when it can start. */
-  begin(score: Score, played: number): number;
+  /** Gets ready as if the song had been played up to a place. Returns when it can start. */
+  begin(score: Score, place: Place): number;
   note(placed: PlacedNote): void;
   message(message: Message, at: number): void;
   /** Ends each round of feeding: nothing more will come for the time before `until`. */
@@ -31,6 +37,8 @@ export interface MidiSink {
   setStrips(strips: readonly Strip[]): void;
   /** Makes all that lies ahead take `factor` times as long. Returns the time that it does so from. */
   stretch(factor: number): number;
+  /** The song is over: its last notes may die away, but none may stay. */
+  ringOut(): void;
   /** Ends every sound, given or still to come, at a time or else at once. */
   silence(at?: number): void;
 }

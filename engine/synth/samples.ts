@@ -3,7 +3,7 @@ import type { Clip } from './bank/types';
 import type { Sample, SynthContext } from './context';
 
 /** The phones' engine leaves a loop that is shorter than one step through it, so short ones repeat. */
-const MIN_LOOP_FRAMES = 4096;
+const MIN_LOOP_FRAMES = 4400;
 const SLICE_FRAMES = 1 << 16;
 /** Loading shares its thread with the sheet and the sequencer. */
 const SLICE_MS = 20;

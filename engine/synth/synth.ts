@@ -1,7 +1,13 @@
 import type { MidiSong } from '../midi/types';
 import { OPEN_STRIPS, type Strip } from '../playback/mixer';
 import { scoreOf, soundsAfter, type Message, type Score } from '../playback/score';
-import { isMissed, stretchNote, type MidiSink, type PlacedNote } from '../playback/sink';
+import {
+  isMissed,
+  stretchNote,
+  type MidiSink,
+  type Place,
+  type PlacedNote,
+} from '../playback/sink';
 import { transposed } from '../playback/transpose';
 import type { Bank } from './bank/types';
 import { ChannelBus, MOVE_SECONDS, SOON } from './channelBus';
@@ -15,6 +21,8 @@ import { voiceSpec } from './voiceSpec';
 
 /** Time to make the first voices, which the command budget spreads over a few ticks. */
 const START_DELAY = 0.12;
+/** Some instruments' releases last a minute. */
+const RING_SECONDS = 5;
 /** What is due within this is served first. */
 const URGENT_SECONDS = 0.2;
 
@@ -62,7 +70,7 @@ export class Synth implements MidiSink {
     return this.context.playhead();
   }
 
-  begin(score: Score, played: number): number {
+  begin(score: Score, { played }: Place): number {
     this.silence();
     const sounds = soundsAfter(score, played);
     for (const channel of score.channels) this.openBus(channel);
@@ -111,6 +119,10 @@ export class Synth implements MidiSink {
     this.waiting = this.voices.stretch(from, factor).concat(this.waiting);
     this.buses.forEach(bus => bus.stretch(from, factor));
     return from;
+  }
+
+  ringOut(): void {
+    this.silence(this.now() + RING_SECONDS);
   }
 
   silence(at?: number): void {
