@@ -5,6 +5,9 @@
 
 using namespace audioapi;
 
+// The one part of React Native that a buffer links against.
+facebook::jsi::MutableBuffer::~MutableBuffer() = default;
+
 int main() {
   auto sample = std::make_shared<AudioBuffer>(10000, 1, 44100.0f);
   for (size_t frame = 0; frame < 10000; frame++) sample->getChannel(0)->span()[frame] = frame;

@@ -1,5 +1,6 @@
 import type { Constant, Gain, Source, SynthContext } from './context';
 import { chorus, CLIP_RANGE, reverb, softClipCurve } from './effects';
+import { FULL_SCALE } from './samples';
 
 const HEADROOM_DB = 6;
 const VIBRATO_HERTZ = 5.5;
@@ -21,7 +22,7 @@ export class Master {
   private readonly keySource: Constant;
 
   constructor(private readonly context: SynthContext) {
-    this.dry = context.bus(2, 10 ** (-HEADROOM_DB / 20) / CLIP_RANGE);
+    this.dry = context.bus(2, 10 ** (-HEADROOM_DB / 20) / CLIP_RANGE / FULL_SCALE);
     const clipper = context.shaper(softClipCurve());
     this.dry.connect(clipper);
     clipper.connect(context.destination);

@@ -79,7 +79,7 @@ export class SampleCache {
   }
 }
 
-/** Samples keep their 16-bit values, so that converting them is one native copy. Voices scale them. */
+/** Samples keep their 16-bit values, so that converting is one native copy. The output scales them. */
 export const FULL_SCALE = 32768;
 
 function wordsOf({ buffer, byteOffset, byteLength }: DataView): Int16Array {

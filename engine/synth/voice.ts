@@ -3,7 +3,6 @@ import { Automation, type Point } from './automation';
 import type { ChannelBus } from './channelBus';
 import type { Gain, LowPass, Player, Sample, SynthContext } from './context';
 import { capped, INAUDIBLE, sweepCurve, volumeCurve } from './envelope';
-import { FULL_SCALE } from './samples';
 import type { VoiceSpec } from './voiceSpec';
 
 /** What making the nodes sends to the phones' engine, before any automation. */
@@ -63,7 +62,7 @@ export class Voice {
       automation: new Automation(this.envelope.gain, 0),
       curve(releaseAt) {
         const points = volumeCurve(volume, spec.gain, at, releaseAt);
-        for (const point of points) point.value *= output.gain / FULL_SCALE;
+        for (const point of points) point.value *= output.gain;
         return points;
       },
     });
@@ -100,7 +99,7 @@ export class Voice {
   weightAt(time: number): number {
     const isRising = time < this.at + this.spec.volume.delay + this.spec.volume.attack;
     const isReleased = time > this.placed.releaseAt;
-    const level = isRising && !isReleased ? this.spec.gain : this.volume.valueAt(time) * FULL_SCALE;
+    const level = isRising && !isReleased ? this.spec.gain : this.volume.valueAt(time);
     // A sample that doesn't loop dies away by itself.
     const left = Math.max(0, 1 - (time - this.at) / this.sampleSeconds);
     return level * left * left * this.bus.level * (isReleased && this.isMelodic ? 0.25 : 1);
