@@ -43,11 +43,11 @@ export function SliderField(props: Props) {
       </View>
       <Slider
         accessibilityLabel={spokenLabel}
-        value={value}
-        minimumValue={min}
-        maximumValue={max}
+        // Counted from the minimum: the library takes a value of 0 for "none", which misplaces a centred pan.
+        value={value - min}
+        maximumValue={max - min}
         step={step}
-        onValueChange={onChange}
+        onValueChange={offset => onChange(min + offset)}
       />
     </View>
   );

@@ -17,7 +17,7 @@ export function Staff({ notes, midi, songKey, playhead, width, height }: Drawing
   const grid = staffGrid(Math.min(24, width / 28, height / 11), height);
   const { space, yOf } = grid;
   const signature = signatureOf(songKey);
-  const margin = space * (3.6 + 0.9 * signature.steps.length);
+  const margin = space * (4.2 + 0.9 * signature.steps.length);
   const nowAt = 2.5 * space;
   const perTick = (SPACES_PER_BEAT * space) / ticksPerBeat;
 
@@ -42,7 +42,7 @@ export function Staff({ notes, midi, songKey, playhead, width, height }: Drawing
           key={step}
           sign={signature.sign}
           step={step}
-          x={space * (3.7 + 0.9 * index)}
+          x={space * (4.2 + 0.9 * index)}
           grid={grid}
         />
       ))}

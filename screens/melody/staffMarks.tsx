@@ -32,7 +32,7 @@ function Glyph(props: { name: IconName; size: number; x: number; y: number; anch
 
 export function Clef({ grid: { space, yOf } }: { grid: Grid }) {
   return (
-    <Glyph name="music-clef-treble" size={7 * space} x={1.7 * space} y={yOf(2)} anchor={0.58} />
+    <Glyph name="music-clef-treble" size={7 * space} x={2.1 * space} y={yOf(2)} anchor={0.58} />
   );
 }
 

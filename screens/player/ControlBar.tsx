@@ -31,19 +31,17 @@ export function ControlBar({ current, isMixing, onMixing, onBack }: Props) {
       <SongHeading current={current} />
     </>
   );
-  const playing = (
-    <>
-      <Transport current={current} grow={grow} />
-      <Button
-        text="MLD"
-        label="Mute the melody"
-        tone="danger"
-        on={current.settings.melodyMuted}
-        grow={1.2 * grow}
-        style={[barButton, styles.melody]}
-        onPress={() => gig.control({ type: 'toggleMelody' })}
-      />
-    </>
+  const transport = <Transport current={current} grow={grow} />;
+  const melody = (
+    <Button
+      text="MLD"
+      label="Mute the melody"
+      tone="danger"
+      on={current.settings.melodyMuted}
+      grow={1.2 * grow}
+      style={[barButton, styles.melody]}
+      onPress={() => gig.control({ type: 'toggleMelody' })}
+    />
   );
   const gear = (
     <>
@@ -70,14 +68,29 @@ export function ControlBar({ current, isMixing, onMixing, onBack }: Props) {
       onPress={() => setUnfolded(!isUnfolded)}
     />
   );
+  // So that a thumb aimed at KEY + does not land on BPM −.
+  const gap = <View style={styles.gap} />;
   const fixed = (stepper: typeof key) => <View style={styles.stepper}>{stepper}</View>;
 
   const rows = {
-    oneRow: [[heading, playing, gear, fixed(key), fixed(bpm)], [views]],
-    oneRowFolded: [[heading, playing, fixed(key), fold], isUnfolded && [views, gear, fixed(bpm)]],
-    twoRows: [[heading], [playing, gear, key, bpm], [views]],
-    threeRows: [[heading], [playing, gear], [key, bpm], [views]],
-    threeRowsFolded: [[heading, fold], [playing, gear], [key, bpm], isUnfolded && [views]],
+    oneRow: [[heading, transport, melody, gear, fixed(key), gap, fixed(bpm)], [views]],
+    oneRowFolded: [
+      [heading, transport, melody, fixed(key), fold],
+      isUnfolded && [views, gear, fixed(bpm)],
+    ],
+    shortRowFolded: [
+      [heading, transport, fixed(key), fold],
+      isUnfolded && [melody, gear, fixed(bpm)],
+      isUnfolded && [views],
+    ],
+    twoRows: [[heading], [transport, melody, gear, key, gap, bpm], [views]],
+    threeRows: [[heading], [transport, melody, gear], [key, gap, bpm], [views]],
+    threeRowsFolded: [
+      [heading, fold],
+      [transport, melody, gear],
+      [key, gap, bpm],
+      isUnfolded && [views],
+    ],
   }[arrangement];
 
   return rows.map((row, index) => row && createElement(ButtonRow, { key: index }, ...row));
@@ -85,5 +98,6 @@ export function ControlBar({ current, isMixing, onMixing, onBack }: Props) {
 
 const styles = StyleSheet.create({
   melody: { minWidth: 54 },
+  gap: { width: '3%', maxWidth: 16 },
   stepper: { width: 168, flexDirection: 'row' },
 });

@@ -9,6 +9,8 @@ export interface PickedFile {
   bytes: Uint8Array;
 }
 
+const LONG_PRESS_MS = 800;
+
 type Prepare = (browser: BrowserContext) => Promise<unknown>;
 
 /** Works the browser build as a user does. The tests and the benchmarks share it. */
@@ -82,6 +84,31 @@ export class AppDriver {
     await this.openTab('Library');
     await this.songRow(title).click();
     await this.page.getByRole('heading', { name: title }).waitFor();
+  }
+
+  async makeSetList(name: string, titles: string[]) {
+    await this.openTab('Library');
+    const search = this.page.getByPlaceholder('Search title or artist');
+    for (const [index, title] of titles.entries()) {
+      await search.fill(title);
+      await this.songRow(title).click({ delay: LONG_PRESS_MS });
+      await this.button('Add to set list').click();
+      await this.button(index === 0 ? 'New set list' : name).click();
+      if (index > 0) continue;
+      await this.page.getByLabel('Name').fill(name);
+      await this.button('Save').click();
+    }
+    await search.clear();
+  }
+
+  async openEntry(setList: string, index: number) {
+    await this.openTab('Set Lists');
+    const list = this.page.getByTestId('set-list-row').filter({ hasText: setList, visible: true });
+    const entry = this.page.getByTestId('entry-row').filter({ visible: true }).nth(index);
+    await list.or(entry).waitFor();
+    if (await list.isVisible()) await list.click();
+    await entry.click();
+    await this.page.getByTestId('position').waitFor();
   }
 
   /** Taps a slider at a fraction of its length. */

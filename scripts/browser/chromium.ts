@@ -8,7 +8,7 @@ const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 function findChromium(): string | undefined {
   const onPath = (process.env.PATH ?? '')
     .split(delimiter)
-    .flatMap(folder => NAMES.map(name => join(folder, name)));
+    .flatMap((folder: string) => NAMES.map(name => join(folder, name)));
   return process.env.CHROMIUM ?? [...onPath, chromium.executablePath()].find(existsSync);
 }
 

@@ -3,11 +3,11 @@ import { asXf } from './dialects';
 import { CHANNELS, sungTo, type Bar, type Part, type Score, type Span } from './score';
 
 const VERSE = [
-  { chords: 'C | G/B', tune: 'r e4 e4 f4 g4:3 e4 | d4:2 e4 d4:4 r' },
-  { chords: 'Am | Em', tune: 'r c4 c4 d4 e4:3 a4 | g4:2 e4 e4:4 r' },
-  { chords: 'F | C/E', tune: 'r f4 f4 g4 a4:3 c5 | c5:2 a4 g4:4 r' },
-  { chords: 'Dm7 | Gsus4 G', tune: 'r a4 a4 g4 f4:3 e4 | d4:2 c4 d4:4 r' },
-];
+  { chords: 'C | G/B', tune: 'c4 | e4:2 f4 g4:3 e4:2 | d4:2 e4 d4:4 r' },
+  { chords: 'Am | Em', tune: 'd4 | c4:2 d4 e4:3 a4:2 | g4:2 e4 e4:4 r' },
+  { chords: 'F | C/E', tune: 'e4 | f4:2 g4 a4:3 c5:2 | c5:2 a4 g4:4 r' },
+  { chords: 'Dm7 | Gsus4 G', tune: 'g4 | a4:2 g4 f4:3 e4:2 | d4:2 c4 d4:4 r' },
+].map(phrase => ({ ...phrase, pickup: 1 }));
 
 const CHORUS: Part = {
   energy: 3,
@@ -16,7 +16,7 @@ const CHORUS: Part = {
       { chords: 'F | G', tune: 'a4 b4 c5:4 c5 a4 | b4:2 d5:2 b4:3 r' },
       { chords: 'C G/B | Am', tune: 'e5:3 c5 d5:2 b4:2 | c5:2 b4 a4:4 r' },
       { chords: 'F | C/E', tune: 'a4:2 a4 c5:3 a4:2 | g4:2 e4 g4:4 r' },
-      { chords: 'Dm7 G7 | C', tune: 'f4:3 a4 g4:2 f4:2 | e4:2 d4 c4:5' },
+      { chords: 'Dm7 G7 | C', tune: 'f4:3 a4 g4:2 f4:2 | e4:2 d4 c4:4 r' },
     ],
     [
       'Let them go, let the lan-terns go,',

@@ -19,10 +19,10 @@ function harmonyOf(name: string): Harmony {
   return { root, quality: quality as Harmony['quality'], bass: bass ?? root };
 }
 
-function tuneOf({ tune, words }: Phrase, start: number, end: number): Sound[] {
+function tuneOf({ tune, words, pickup = 0 }: Phrase, start: number, end: number): Sound[] {
   const channel = words ? CHANNELS.melody : CHANNELS.solo;
   const sounds: Sound[] = [];
-  let tick = start;
+  let tick = start - pickup * EIGHTH;
   for (const token of tune.split(/[ |]+/)) {
     const [name = '', eighths = '1'] = token.split(':');
     const length = Number(eighths) * EIGHTH;

@@ -15,6 +15,8 @@ export interface Phrase {
   chords: string;
   /** Notes as "e4:3" (three eighths; one if not given) and rests as "r". */
   tune: string;
+  /** Eighths by which the tune starts ahead of its first bar. */
+  pickup?: number;
   /** Syllables apart by "-", one to a note. Without words the tune is played by the soloist. */
   words?: string;
 }

@@ -12,7 +12,7 @@ const VERSE = [
     tune: 'bb4:2 a4:2 g4:2 | a4:3 f4 d4:2 | e4:2 g#4:2 b4:2 | a4:4 r:2',
   },
   {
-    chords: 'D7 | D7/F# | Gm | Gm',
+    chords: 'D7 | D7 | Gm | Gm',
     tune: 'a4:2 c5:2 d5:2 | d5:3 c5 a4:2 | bb4:2 a4:2 bb4:2 | g4:4 r:2',
   },
   {
@@ -83,7 +83,7 @@ const PARTS: Part[] = [
         tune: 'g5 a5 bb5 a5 g5 e5 | f5:2 a5:2 d5:2 | e5 g#5 b5 g#5 e5 d5 | c#5:2 e5:2 a5:2',
       },
       {
-        chords: 'D7 | D7/F# | Gm | Gm',
+        chords: 'D7 | D7 | Gm | Gm',
         tune: 'f#5 g5 a5 f#5 d5 c5 | a4:2 c5:2 eb5:2 | d5 eb5 d5 bb4 g4 bb4 | d5:4 r:2',
       },
       CADENCE,
