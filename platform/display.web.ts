@@ -5,7 +5,7 @@ const PAGE = `
   <style>
     body { margin: 0; height: 100vh; display: grid; place-content: center; gap: 5vh; overflow: hidden;
       background: #000; font-family: Roboto-Bold, sans-serif; text-align: center }
-    p { margin: 0 4vw; line-height: 1.2; overflow-wrap: anywhere }
+    p { margin: 0 4vw; line-height: 1.2; overflow-wrap: anywhere; text-wrap: balance }
   </style>
   <p id="line"><span id="sung"></span><span id="unsung"></span></p>
   <p id="next"></p>`;

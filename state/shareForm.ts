@@ -24,10 +24,14 @@ export function useShareForm(onAdd: (address: SourceAddress) => Promise<unknown>
   const [progress, setProgress] = useState<Progress>({});
   const cancels = useRef(0);
 
-  function close() {
+  function backToForm() {
     cancels.current++;
-    setIsOpen(false);
     setProgress({});
+  }
+
+  function close() {
+    backToForm();
+    setIsOpen(false);
   }
 
   async function connect() {
@@ -36,7 +40,7 @@ export function useShareForm(onAdd: (address: SourceAddress) => Promise<unknown>
     if ('errors' in read) return setProgress(read);
     const cancelsBefore = cancels.current;
     const isCancelled = () => cancels.current !== cancelsBefore;
-    setProgress({ connecting: true });
+    setProgress({ connecting: true, failure: progress.failure });
     try {
       const address = await shares.tryLogin(read.place, read.user, form.password);
       if (isCancelled()) return;
@@ -59,6 +63,7 @@ export function useShareForm(onAdd: (address: SourceAddress) => Promise<unknown>
     form,
     open: () => setIsOpen(true),
     close,
+    backToForm,
     edit(field: keyof ShareForm, text: string) {
       setForm(draft => ({ ...draft, [field]: text }));
       setProgress(last => ({ ...last, errors: { ...last.errors, [field]: undefined } }));

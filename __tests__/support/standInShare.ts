@@ -14,10 +14,9 @@ function statOf(path: string) {
 }
 
 /** A network share that is a temporary folder, and can be switched to fail or never to answer. */
-export class StandInShare implements ShareClient {
+export class StandInShare implements Omit<ShareClient, 'openPermissions'> {
   failure: ShareErrorCode | 'silence' | null = null;
   readonly logins: ShareLogin[] = [];
-  readonly openPermissions = jest.fn(async () => {});
   private folder: string | null = null;
 
   put(path: string, bytes: Uint8Array) {

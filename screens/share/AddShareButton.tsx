@@ -14,12 +14,44 @@ const TITLE = 'Network share';
 interface Props {
   /** Gets a share whose login has worked, and resolves once it is stored. */
   onAdd(address: SourceAddress): Promise<unknown>;
-  grow?: number;
 }
 
-export function AddShareButton({ onAdd, grow }: Props) {
+type Draft = ReturnType<typeof useShareForm>;
+
+export function AddShareButton({ onAdd }: Props) {
   const draft = useShareForm(onAdd);
-  const { supported, isOpen, failure, connecting, connect, close } = draft;
+  return (
+    <>
+      <Button icon="lan" text={TITLE} onPress={draft.open} />
+      {draft.isOpen && <ShareDialog draft={draft} />}
+    </>
+  );
+}
+
+function ShareDialog({ draft }: { draft: Draft }) {
+  const { supported, failure, connecting: busy, connect: onPress, close } = draft;
+  if (!supported) {
+    return (
+      <Dialog title={TITLE} cancelText="Close" onCancel={close}>
+        <Outcome tone="warning" text={NEEDS_PHONE_APP} />
+      </Dialog>
+    );
+  }
+  // In place of the fields: beside them, a keyboard or a short screen would hide it.
+  if (failure) {
+    return (
+      <Dialog
+        title={TITLE}
+        action={{ text: 'Try again', busy, onPress }}
+        cancelText="Edit"
+        onCancel={draft.backToForm}
+      >
+        <Outcome tone="danger" text={failure.text} />
+        {failure.needsPermission && <Button text="Open Settings" onPress={draft.openPermissions} />}
+      </Dialog>
+    );
+  }
+
   const field = (name: keyof ShareForm) =>
     ({
       value: draft.form[name],
@@ -28,37 +60,18 @@ export function AddShareButton({ onAdd, grow }: Props) {
       autoCapitalize: 'none',
       autoCorrect: false,
     }) as const;
-
   return (
-    <>
-      <Button icon="lan" text={TITLE} grow={grow} onPress={draft.open} />
-      {isOpen && !supported && (
-        <Dialog title={TITLE} cancelText="Close" onCancel={close}>
-          <Outcome tone="warning" text={NEEDS_PHONE_APP} />
-        </Dialog>
-      )}
-      {isOpen && supported && (
-        <Dialog
-          title={TITLE}
-          action={{ text: 'Connect', busy: connecting, onPress: connect }}
-          onCancel={close}
-        >
-          {failure && <Outcome tone="danger" text={failure.text} />}
-          {failure?.needsPermission && (
-            <Button text="Open Settings" onPress={draft.openPermissions} />
-          )}
-          <TextField label="Host" placeholder="192.168.1.20 or \\host\share" {...field('host')} />
-          <TextField label="Share" placeholder="Music" {...field('share')} />
-          <TextField label="User" placeholder="Empty for a guest" {...field('user')} />
-          <TextField
-            label="Password"
-            secureTextEntry
-            returnKeyType="go"
-            onSubmitEditing={connect}
-            {...field('password')}
-          />
-        </Dialog>
-      )}
-    </>
+    <Dialog title={TITLE} action={{ text: 'Connect', busy, onPress }} onCancel={close}>
+      <TextField label="Host" placeholder="192.168.1.20 or \\host\share" {...field('host')} />
+      <TextField label="Share" placeholder="Music" {...field('share')} />
+      <TextField label="User" placeholder="Empty for a guest" {...field('user')} />
+      <TextField
+        label="Password"
+        secureTextEntry
+        returnKeyType="go"
+        onSubmitEditing={onPress}
+        {...field('password')}
+      />
+    </Dialog>
   );
 }

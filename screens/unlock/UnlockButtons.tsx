@@ -17,7 +17,7 @@ export function UnlockButtons() {
         />
         <Button
           text="Restore"
-          grow={1}
+          style={{ minWidth: 104 }}
           busy={waitingFor === 'restore'}
           disabled={waitingFor === 'purchase'}
           onPress={restore}
