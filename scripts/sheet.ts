@@ -37,6 +37,9 @@ function print(file: string, asJson: boolean): void {
   }
 }
 
+// A reader such as `head` may leave before the sheet ends.
+process.stdout.on('error', () => process.exit());
+
 const args = process.argv.slice(2);
 const files = args.filter(arg => arg !== '--json');
 if (files.length === 0 || files.some(arg => arg.startsWith('--'))) {

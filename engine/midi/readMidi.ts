@@ -7,7 +7,7 @@ import { checkMidiSize } from './limits';
 import { byTick } from './search';
 import { metricalTempo, smpteTempo } from './tempo';
 import { Timeline } from './timeline';
-import type { MidiSong, Note, TempoMap, TimedEvent } from './types';
+import type { MidiSong, TempoMap, TimedEvent } from './types';
 
 export { checkMidiSize, MAX_MIDI_BYTES } from './limits';
 
@@ -33,7 +33,7 @@ export function readMidi(bytes: Uint8Array): MidiSong {
     const cause = container.damagedTracks > 0 ? 'is damaged and has' : 'has';
     throw new Error(`The file ${cause} no notes to play.`);
   }
-  notes.forEach(sortByOnset);
+  timeline.sortNotes();
 
   const signatures = annotations
     .flatMap(track => track.filter(({ type }) => type === 'setTempo' || type === 'timeSignature'))
@@ -69,15 +69,6 @@ function parseChunk({ header }: Container, body: Uint8Array): MidiData {
   return parseMidi(file);
 }
 
-function sortByOnset(notes: Note[]): void {
-  for (let i = 1; i < notes.length; i++) {
-    if (notes[i]!.tick < notes[i - 1]!.tick) {
-      notes.sort(byTick);
-      return;
-    }
-  }
-}
-
 function timeBase(header: MidiHeader, signatures: TimedEvent[]) {
   const { ticksPerBeat, framesPerSecond = 0, ticksPerFrame = 0 } = header;
   if (ticksPerBeat) return { ticksPerBeat, tempo: metricalTempo(signatures, ticksPerBeat) };
@@ -88,13 +79,8 @@ function timeBase(header: MidiHeader, signatures: TimedEvent[]) {
   return { ticksPerBeat: Math.ceil((ticksPerSecond * 60) / tempo.firstBpm), tempo };
 }
 
-function endOf({ notes, annotations, lastTick }: Timeline, tempo: TempoMap): number {
-  let lastHeard = 0;
-  for (const channel of notes) {
-    for (let i = 0; i < channel.length; i++) {
-      if (channel[i]!.endTick > lastHeard) lastHeard = channel[i]!.endTick;
-    }
-  }
+function endOf({ annotations, lastSound, lastTick }: Timeline, tempo: TempoMap): number {
+  let lastHeard = lastSound;
   for (const track of annotations) {
     const lastWord = track.filter(event => event.type === 'lyrics').pop();
     lastHeard = Math.max(lastHeard, lastWord?.tick ?? 0);

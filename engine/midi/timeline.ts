@@ -1,4 +1,5 @@
 import type { MidiEvent } from 'midi-file';
+import { byTick } from './search';
 import type { Note, TimedEvent } from './types';
 
 const CHANNELS = 16;
@@ -14,6 +15,10 @@ export class Timeline {
   /** Bank selects, program changes and SysEx: all that can turn a channel into drums. */
   readonly setup: TimedEvent[] = [];
   lastTick = 0;
+  /** When the last note starts or ends. */
+  lastSound = 0;
+  /** Channels that several tracks play on, whose notes are therefore out of order. */
+  private readonly shared = new Set<number>();
   /** By channel and pitch. Shared by the tracks, as some files end a note in another track. */
   private readonly sounding = new Array<Note | undefined>(CHANNELS * PITCHES).fill(undefined);
 
@@ -22,8 +27,10 @@ export class Timeline {
     const { notes, setup, sounding } = this;
     const track = events as TimedEvent[];
     const annotations: TimedEvent[] = [];
+    const countsBefore = notes.map(channel => channel.length);
     let tick = startTick;
-    for (let i = 0; i < track.length; i++) {
+    let lastSound = 0;
+    for (let i = 0, count = track.length; i < count; i++) {
       const event = track[i]!;
       event.tick = tick += event.deltaTime;
       const type = event.type;
@@ -32,9 +39,13 @@ export class Timeline {
         if (event.velocity > MAX_DATA) event.velocity = MAX_DATA;
         const slot = event.channel * PITCHES + pitch;
         const held = sounding[slot];
-        if (held && held.tick <= tick) held.endTick = tick;
-        if (type === 'noteOff') sounding[slot] = undefined;
-        else notes[event.channel]!.push((sounding[slot] = { tick, endTick: tick, pitch }));
+        if (held && held.tick <= tick) held.endTick = lastSound = tick;
+        if (type === 'noteOff') {
+          sounding[slot] = undefined;
+        } else {
+          notes[event.channel]!.push((sounding[slot] = { pitch, tick, endTick: tick }));
+          lastSound = tick;
+        }
       } else if (type === 'controller') {
         event.controllerType &= MAX_DATA;
         if (event.value > MAX_DATA) event.value = MAX_DATA;
@@ -55,5 +66,14 @@ export class Timeline {
     this.tracks.push(track);
     this.annotations.push(annotations);
     this.lastTick = Math.max(this.lastTick, tick);
+    this.lastSound = Math.max(this.lastSound, lastSound);
+    countsBefore.forEach((count, channel) => {
+      if (count > 0 && notes[channel]!.length > count) this.shared.add(channel);
+    });
+  }
+
+  /** Call once all tracks are added. */
+  sortNotes(): void {
+    this.shared.forEach(channel => this.notes[channel]!.sort(byTick));
   }
 }

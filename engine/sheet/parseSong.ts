@@ -34,8 +34,9 @@ function readSheet(midi: MidiSong, fileName: string): ParsedSong {
 
   const declared = DIALECTS.flatMap(dialect => dialect.names?.(source) ?? []);
   const trackNames = namesInFirstTrack(source, fileName);
-  const known = chooseNames([...declared, trackNames], fileName);
-  const words = readWords(voices.flat(), midi, [known.title, known.artist ?? '']);
+  const names = chooseNames([...declared, trackNames], fileName);
+  const hasChords = chordTracks.flat().some(track => track.marks.length > 0);
+  const words = readWords(voices.flat(), { midi, names, hasChords });
   const typedChords = { marks: words.chords };
   const chords = placeChords([...chordTracks.flat(), typedChords], words.lines.flat(), midi);
 

@@ -71,7 +71,7 @@ export function streamsOfKind(streams: TextStream[], kind: StreamKind): TextStre
 }
 
 export function eventsOfKind(streams: TextStream[], kind: StreamKind): TextEvent[] {
-  return streamsOfKind(streams, kind).flatMap(stream => stream.events);
+  return ([] as TextEvent[]).concat(...streamsOfKind(streams, kind).map(({ events }) => events));
 }
 
 export function withoutEvents(source: Source, taken: TextEvent[]): Source {

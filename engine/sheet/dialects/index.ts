@@ -1,4 +1,5 @@
 import { gmKaraoke } from './gmKaraoke';
+import { markerWords } from './markerWords';
 import { mlive } from './mlive';
 import { plainChords } from './plainChords';
 import { softKaraoke } from './softKaraoke';
@@ -15,5 +16,6 @@ export const DIALECTS: Dialect[] = [
   solton,
   softKaraoke,
   gmKaraoke,
+  markerWords,
   plainChords,
 ];

@@ -1,4 +1,4 @@
-import { eventsOfKind, type TextEvent, type TextStream } from '../source';
+import { eventsOfKind, streamsOfKind, type TextEvent } from '../source';
 import { countOf, shareOf } from '../stats';
 import { readMarks } from '../words/marks';
 import type { Dialect } from './types';
@@ -8,14 +8,11 @@ const MIN_UNMARKED_EVENTS = 30;
 const MIN_BREAKS = 4;
 
 const startsLine = ({ text }: TextEvent) => /^[/\\]/.test(text);
-const breaksLine = (event: TextEvent) => startsLine(event) || /^ ?[\r\n]+$/.test(event.text);
 const isSyllable = ({ text }: TextEvent) => /^\s*[^\s\d]{0,12}\s*$/.test(text);
 
-function holdsWords({ kind, events }: TextStream, hasHeader: boolean): boolean {
+function holdsWords(events: TextEvent[], hasHeader: boolean): boolean {
   const timed = events.filter(({ tick }) => tick > 0);
   const isLong = timed.length >= MIN_UNMARKED_EVENTS;
-  const hasBreaks = countOf(timed, breaksLine) >= MIN_BREAKS;
-  if (kind === 'marker') return isLong && hasBreaks;
   const areSyllables = shareOf(timed, isSyllable) > 0.8;
   if (hasHeader && (events.some(startsLine) || (areSyllables && timed.length > 3))) return true;
   if (countOf(timed, startsLine) >= MIN_BREAKS) return true;
@@ -28,12 +25,10 @@ export const softKaraoke: Dialect = {
 
   voices({ streams }) {
     const hasHeader = eventsOfKind(streams, 'text').some(({ text }) => /^@[KTL]/.test(text));
-    // A few editors save the same events as markers.
-    return ['text', 'marker']
-      .flatMap(kind => streams.filter(stream => stream.kind === kind))
-      .map(stream => ({ ...stream, events: stream.events.filter(e => !/^[@%]/.test(e.text)) }))
-      .filter(stream => holdsWords(stream, hasHeader))
-      .map(({ events }) => readMarks(events, { isMarked: true }));
+    return streamsOfKind(streams, 'text')
+      .map(({ events }) => events.filter(({ text }) => !/^[@%]/.test(text)))
+      .filter(events => holdsWords(events, hasHeader))
+      .map(events => readMarks(events, { isMarked: true }));
   },
 
   names({ streams }) {

@@ -18,7 +18,7 @@ export type Voice = Syllable[];
 
 export interface Names {
   title?: string;
-  artist?: string;
+  artist?: string | null;
 }
 
 /** One way of storing words or chords. Each reader gives nothing for a file that lacks its signs. */

@@ -31,8 +31,9 @@ function voiceOf({ events }: TextStream, streams: TextStream[]): Voice {
     .filter(({ text }) => /^&[a-z]$/.test(text))
     .sort(byTick);
   const isSung = (tick: number) => lastUpTo(singers, tick, tickOf)?.text !== NOT_SUNG;
-  // A lone "%" offers a break to small screens. Only in Japanese do brackets hold a reading.
-  const hidden = isJapanese(streams) ? /%|\([^)]*\)/g : /%/g;
+  // A lone "%" offers a break to small screens. In Japanese, brackets hold a reading, and plain
+  // spaces make room for it.
+  const hidden = isJapanese(streams) ? /%|\([^)]*\)|^ +$/g : /%/g;
   const pieces = events.map(({ tick, text }) => ({
     tick,
     text: isSung(tick) ? text.replace(hidden, '') : '\n',

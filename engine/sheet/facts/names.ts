@@ -39,7 +39,7 @@ function clean(name = ''): string {
 }
 
 const MAX_NAME_LENGTH = 120;
-const cleanAll = (names: (string | undefined)[]) =>
+const cleanAll = (names: (string | null | undefined)[]) =>
   names.map(name => clean(name?.slice(0, MAX_NAME_LENGTH)));
 
 /** Numbers are names too ("1999", "883"), but a lone digit or two is a track's number. */

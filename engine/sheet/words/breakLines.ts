@@ -7,21 +7,23 @@ const MAX_MARKED_WIDTH = 56;
 const IDEAL_WIDTH = 30;
 const MAX_WIDTH = 46;
 
-/** Breaks a line at each rest of two bars, and where it is too long, at its best word ends. */
-export function breakLine(line: TimedText, midi: MidiSong): TimedText[] {
-  const { bars } = midi;
+/** Breaks a line that is too long at its long rests, and then at its best word ends. */
+export function breakIfLong(line: TimedText, midi: MidiSong): TimedText[] {
+  const scale = isUnspaced(line.text) ? 2 : 1;
+  const isLong = ({ text }: TimedText) => text.length * scale > MAX_MARKED_WIDTH;
+  if (!isLong(line)) return [line];
+  return breakAtRests(line, midi).flatMap(part =>
+    isLong(part) ? cutAt(part, bestBreaks(part, scale, midi.ticksPerBeat)) : part,
+  );
+}
+
+/** Breaks a line at each rest of two bars, where an instrumental line may have to stand. */
+export function breakAtRests(line: TimedText, { bars }: MidiSong): TimedText[] {
   const bar = bars.barAt(firstTick(line));
   const longRest = 2 * (bars.startOf(bar + 1) - bars.startOf(bar));
-  const { ticks } = line;
-  const rests =
-    lastTick(line) - firstTick(line) < longRest
-      ? []
-      : wordStarts(line).filter(at => ticks[at]! - sungBefore(line, at) >= longRest);
-  return cutAt(line, rests).flatMap(part => {
-    const scale = isUnspaced(part.text) ? 2 : 1;
-    const isTooLong = part.text.length * scale > MAX_MARKED_WIDTH;
-    return isTooLong ? cutAt(part, bestBreaks(part, scale, midi.ticksPerBeat)) : part;
-  });
+  if (lastTick(line) - firstTick(line) <= longRest) return [line];
+  const followsRest = (at: number) => line.ticks[at]! - sungBefore(line, at) > longRest;
+  return cutAt(line, wordStarts(line).filter(followsRest));
 }
 
 const sungBefore = ({ text, ticks }: TimedText, at: number) =>

@@ -10,7 +10,9 @@ interface Conventions {
 }
 
 const ANY_MARK = /[/\\<>^\r&]/;
-const SLASH_AT_EDGE = /^\s*[/\\]+(?!['"])|[/\\]+\s*$/g;
+const SLASH_AT_EDGE = /^\s*[/\\]+|[/\\]+\s*$/g;
+/** Left by web scripts that the file has passed through. */
+const ESCAPED_APOSTROPHE = /.\\'/;
 const ESCAPES: Record<string, string | undefined> = { r: '\n', n: '\n', t: ' ' };
 
 /**
@@ -18,17 +20,18 @@ const ESCAPES: Record<string, string | undefined> = { r: '\n', n: '\n', t: ' ' }
  * freely that one reader serves them all: a line breaks exactly where its mark stands.
  */
 export function readMarks(events: Syllable[], { isMarked, hasEscapes }: Conventions): Voice {
+  const quotesAreEscaped = events.some(({ text }) => ESCAPED_APOSTROPHE.test(text));
   const slashes = countOf(events, ({ text }) => text.search(SLASH_AT_EDGE) >= 0);
   const returns = countOf(events, ({ text }) => text.includes('\r') || text.includes('\n'));
   const slashBreaks = isMarked || slashes > Math.min(returns / 4, 3);
 
   return events.map(({ tick, text }) => {
     if (!ANY_MARK.test(text)) return { tick, text };
-    let plain = text.replace(/\r|&#x[AD];/g, '\n');
+    let plain = text.replace(/\r|&#x[AD];|^\/$/g, '\n').replace(/&quot;/g, '"');
+    if (quotesAreEscaped) plain = plain.replace(/\\(?=['"])/g, '');
     if (hasEscapes) plain = plain.replace(/\\([rnt{}[\]])/g, (_, sign) => ESCAPES[sign] ?? sign);
     if (slashBreaks) plain = plain.replace(SLASH_AT_EDGE, '\n');
     plain = plain
-      .replace(/\\(?=['"])/g, '')
       .replace(/^\n?</, '\n')
       .replace(/^(\n?)>+/, '$1')
       .replace(/[\\^]/g, ' ');

@@ -1,6 +1,7 @@
-import { countUpTo } from '../../midi/search';
+import { countUpTo, tickOf } from '../../midi/search';
 import type { MidiSong, Note } from '../../midi/types';
 import { bestOf, shareOf } from '../stats';
+import { wordCount } from './letters';
 import { toSyllables, type TimedText } from './timedText';
 
 /** The part that follows the words. */
@@ -38,7 +39,8 @@ export function partsOf(midi: MidiSong, syllableCount: number): Melody[] {
 }
 
 /** The channel whose notes start where the syllables do, and seldom elsewhere. */
-export function findMelody(syllableTicks: number[], midi: MidiSong): Melody | null {
+export function findMelody(lines: TimedText[], midi: MidiSong): Melody | null {
+  const syllableTicks = lines.flatMap(toSyllables).map(tickOf);
   if (syllableTicks.length === 0) return null;
   const agreement = ({ onsets, slack }: Melody) => {
     let matched = 0;
@@ -62,5 +64,8 @@ export function isOnNotes(line: TimedText, melody: Melody): boolean {
   const isOnNote = ({ tick }: { tick: number }) =>
     onsetsUpTo(melody, tick + melody.slack) > onsetsUpTo(melody, tick - melody.slack - 1);
   const syllables = toSyllables(line);
-  return syllables.length > 1 && shareOf(syllables, isOnNote) >= 0.7;
+  // A whole line in one event meets a note only by chance.
+  return (
+    syllables.length >= Math.min(wordCount(line.text), 3) && shareOf(syllables, isOnNote) >= 0.7
+  );
 }

@@ -4,38 +4,42 @@ import { hasLetter } from './letters';
 const anyOf = (...patterns: RegExp[]) =>
   new RegExp(patterns.map(pattern => pattern.source).join('|'), 'i');
 
-/** Never part of a song, wherever it stands. */
+/** Web addresses, legal notices, channel legends and makers' signatures, wherever they stand. */
 const NOTICE = anyOf(
-  /www\.|https?:|\w@\w+\.|\w\.(com|net|org|it|de|nl|fr|ro|br)\b(?!')(?![ ,]+[a-z]+ [a-z])/,
-  /©|\(c\)|copy(right|left)|rights? reserved|not for broadcast|do not duplicate|unregistered/,
-  /^\W*(ch|canale|channel|track|traccia) ?\d+ ?[-:.=]|word ?box/,
-  /\bs[iy]nch?ro(?!n[iy][sz]e|nic)|\bsequenced|\bs\.r\.l\b|\bs\.p\.a\b|\bmidi ?(file|music)/,
-  /\b(lyr(ics?|x)|words|music|kar(aoke)?|seq|midi|arranged|composed|entered|edited)\.? by\b/,
+  /www\.|https?:|\w@\w+\.|\w\w\.(com|net|org)\b(?!')/,
+  /(^|[\s[(])©|©(\s*\d|$)|\(c\)|copy(right|left)|rights? reserved|not for broadcast|unregistered/,
+  /do not duplicate|^\W*((ch|canale) ?\d+\b|(channel|track|traccia) ?\d+ ?[:.=])|word ?box/,
+  /\bs[iy]nch?ro\b|\bsequenced|\bs\.r\.l\b|\bs\.p\.a\b|\bmidi ?(file|music)/,
+  /\b(lyr(ics?|x)|kar(aoke)?|seq|midi|arranged|composed|entered|edited)\.? by\b/,
 );
 
 /** Words that mark a credit at a song's start or end, but could be sung in the middle of it. */
 const CREDIT = anyOf(
-  /\bby ?:|^\W*by\.? |\bkaraok|\bmidi|\blyr(ics?|x)\b|\bwords ?[&/]|\bsongwriter|\bsung by/,
-  /\bpublishing|\bediti?(on|zion)|\bedizion|^ed[.:] |\bsiae\b|\brecords\b|\bproductions?\b/,
-  /\b(sincroniza|sequen[cz]|arreglo|arrang|letra|paroles|musique ?:|musica ?:|testo ?:|durata \d)/,
-  /\b(key|capo|tempo|title|artist) ?:|\bkey [a-g][#b]?m?\b(?! \w{2})|\b(19|20)\d\d\b|\d{6}/,
-  /transmission of|don.?t copy|\bpresent(s|a):/,
+  /\bby ?:|^\W*by\.? |\w by\. |karaok|\bmidi|\blyr(ics?|x)\b|\bwords ?[&/]|\bsongwriter/,
+  /\b(sung|words|music|written|performed|made|s[iy]n?ch?ro) by\b|\bpresent(s|a):/,
+  /\bpublishing|\bedition|\bedizion|^ed[.:] |\bsiae\b|\brecords\W*$|\bproductions?\b/,
+  /\b(sincroni|sequen[cz]|arreglo|letra\b|durata \d)|\b(paroles|musique|musica|testo) ?:/,
+  /\b(key|capo|tempo|title|artist|singer) ?:|\bkey [a-g][#b]?m?( capo|\W*$)/,
+  /(?<!\b(in|of|en|nel|del|since) )\b(19|20)\d\d\b|\d{6}|transmission of|don.?t copy/,
 );
 
 const SECTION =
-  'intro(duction|duzione)?|outro|verse|chorus|bridge|refrain|couplet|ritornello|strofa|coda|' +
-  'ending|interlude|instrumental(e|\\b)|strumentale|instr?|break|fade( out)?|' +
-  '(guitar|piano|sax|organ|drum|bass) solo|musical interlude';
-const CAPTION = new RegExp(`^[\\W\\d]*(${SECTION})[\\W\\d]*$|^\\W*intro ?:`, 'i');
+  'intro(duction|duzione)?|outro|verse|chorus|bridge|refrain|reprise|couplet|ritornello|strofa|' +
+  'coda|ending|(musical )?interlude|i?n?strumenta+le?|instr?|fade out|' +
+  '(guitar|piano|sax|organ|drum|bass) solo';
+const CAPTION = new RegExp(`^[\\W\\d]*(${SECTION})[\\W\\d]*$`, 'i');
 /** These are sung words too, so they are captions only in brackets. */
-const BRACKETED_CAPTION = /^[[(<]\s*(solo|assolo|music|musica|end|fine|guitar|piano|sax|\?)\W*$/i;
+const BRACKETED_CAPTION = /^[[(<]\s*(solo|assolo|break|musica?|end|fine|guitar|piano|sax)\W*$/i;
 
 export const isNotice = (line: string) => NOTICE.test(line);
 export const isCredit = (line: string) => CREDIT.test(line) || NOTICE.test(line);
+export const isSignOff = (line: string) => /^\W*((the )?end|fine?|finish|ende|fim)\W*$/i.test(line);
+/** It may go on with the intro's chords or a count. */
+export const isIntroCaption = (line: string) => /^\W*intro\b/i.test(line);
 
 /** The name of a section, such as "Chorus 2" or "(Instrumental)". */
 export function isCaption(line: string): boolean {
-  return CAPTION.test(line) || BRACKETED_CAPTION.test(line);
+  return CAPTION.test(line) || BRACKETED_CAPTION.test(line) || isIntroCaption(line);
 }
 
 /** A row of chord names typed as a line of its own. "A" and "E" alone may be sung. */
@@ -46,6 +50,7 @@ function isChordRow(line: string): boolean {
   return names.every(isChord) && names.some(name => !/^([AE][mM]?|[DG]o|[ABDE]B)$/.test(name));
 }
 
-export function isNeverSung(line: string): boolean {
-  return !hasLetter(line) || isNotice(line) || isCaption(line) || isChordRow(line);
+/** A line that holds no words to sing. */
+export function isFiller(line: string): boolean {
+  return !hasLetter(line) || isCaption(line) || isChordRow(line);
 }

@@ -1,14 +1,15 @@
 import type { MidiSong } from '../../midi/types';
 import type { Names, Voice } from '../dialects/types';
 import type { ChordMark, Syllable } from '../types';
-import { breakLine } from './breakLines';
+import { breakAtRests, breakIfLong } from './breakLines';
 import { chooseVoice } from './choose';
+import { withoutCredits } from './credits';
 import { liftChords } from './inlineChords';
 import { findMelody } from './melody';
 import { mendSpacing } from './spacing';
 import { tidy } from './tidy';
-import { joinPieces, splitLines, toSyllables, type TimedText } from './timedText';
-import { namesOnCard, withoutCredits } from './titleCard';
+import { joinPieces, splitLines, toSyllables } from './timedText';
+import { namesOnCard } from './titleCard';
 import { isTimedByLine, timeWholeLines } from './wholeLines';
 
 export interface Words {
@@ -20,20 +21,29 @@ export interface Words {
   names: Names;
 }
 
-/** From the dialects' voices to the lines that a singer reads. `names` help to spot a title card. */
-export function readWords(voices: Voice[], midi: MidiSong, names: string[]): Words {
-  const { words, chords } = liftChords(joinPieces(mendSpacing(chooseVoice(voices))));
-  const breakAll = (lines: TimedText[]) => lines.flatMap(line => breakLine(line, midi));
-  const shown = breakAll(splitLines(tidy(words)));
+interface Song {
+  midi: MidiSong;
+  /** The title and artist, which help to spot a title card. */
+  names: Names;
+  hasChords: boolean;
+}
+
+/** From the dialects' voices to the lines that a singer reads. */
+export function readWords(voices: Voice[], { midi, names, hasChords }: Song): Words {
+  const voice = mendSpacing(chooseVoice(voices, midi.ticksPerBeat));
+  const { words, chords } = liftChords(joinPieces(voice));
+  const shown = splitLines(tidy(words)).flatMap(line => breakIfLong(line, midi));
 
   const byLine = isTimedByLine(shown);
-  const ticks = byLine ? [] : shown.flatMap(toSyllables).map(({ tick }) => tick);
-  const followed = findMelody(ticks, midi);
+  const followed = byLine ? null : findMelody(shown, midi);
   const { card, sung } = withoutCredits(shown, { midi, melody: followed, names });
   const { lines, melody } = byLine ? timeWholeLines(sung, midi) : { lines: sung, melody: followed };
 
   return {
-    lines: (byLine ? breakAll(lines) : lines).map(line => toSyllables(line).map(composed)),
+    lines: lines
+      .flatMap(line => breakIfLong(line, midi))
+      .flatMap(line => (hasChords || chords.length > 0 ? breakAtRests(line, midi) : line))
+      .map(line => toSyllables(line).map(composed)),
     channel: melody?.channel ?? null,
     chords,
     names: namesOnCard(card),

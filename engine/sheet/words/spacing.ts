@@ -1,10 +1,10 @@
 import type { Voice } from '../dialects/types';
 import { countOf, shareOf, sumOf } from '../stats';
-import { hasLetter, isUnspaced, LETTER, wordCount } from './letters';
+import { hasLetter, isSyllabic, isUnspaced, LETTER, wordCount } from './letters';
 
 /** No language's words average this many letters, so the spaces must be missing. */
 const IMPOSSIBLE_WORD_LENGTH = 11;
-const TRAILING_HYPHEN = new RegExp(`(?<=[${LETTER}'])\\s?[-\\u00ad=]+ *$`);
+const TRAILING_HYPHEN = new RegExp(`(?<=[${LETTER}'])[-\\u00ad=]+ *$`);
 const LEADING_HYPHEN = new RegExp(`^ *-(?=[${LETTER}])`);
 const ENDS_IN_LETTER = new RegExp(`[${LETTER}]$`);
 const STARTS_WITH_LETTER = new RegExp(`^[${LETTER}]`);
@@ -18,16 +18,20 @@ export function mendSpacing(voice: Voice): Voice {
   const isPhrase = (text: string) => (isUnspaced(text) ? text.length >= 8 : wordCount(text) >= 3);
 
   if (!hasBreaks && shareOf(sung, ({ text }) => isPhrase(text)) > 0.5) {
-    return pieces.map(({ tick, text }) => ({ tick, text: `${text}\n` }));
+    return edited(pieces, text => `${text}\n`);
   }
   const lacksSpaces =
-    !isUnspaced(whole) && whole.length > IMPOSSIBLE_WORD_LENGTH * wordCount(whole);
-  return joinHyphens(lacksSpaces ? addSpaces(pieces) : pieces);
+    !isSyllabic(whole) && whole.length > IMPOSSIBLE_WORD_LENGTH * wordCount(whole);
+  if (lacksSpaces) return joinHyphens(edited(pieces, text => `${text.replace(/ -$/, '-')} `));
+  // Where every event starts with a space, only the one after it ends a word.
+  const isPadded =
+    shareOf(sung, ({ text }) => text.startsWith(' ')) > 0.9 &&
+    shareOf(sung, ({ text }) => text.endsWith(' ')) > 0.3;
+  return joinHyphens(isPadded ? edited(pieces, text => text.replace(/^ /, '')) : pieces);
 }
 
-/** Such files end a syllable in "-" or "_" when its word goes on. */
-function addSpaces(pieces: Voice): Voice {
-  return pieces.map(({ tick, text }) => ({ tick, text: `${text.replace(/\b_$/, '-')} ` }));
+function edited(pieces: Voice, edit: (text: string) => string): Voice {
+  return pieces.map(({ tick, text }) => ({ tick, text: edit(text) }));
 }
 
 /** Hyphens are dropped where they are how the file joins syllables, and kept where they are spelling. */

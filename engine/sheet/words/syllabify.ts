@@ -1,7 +1,7 @@
-import { UNSPACED } from './letters';
+import { SYLLABIC } from './letters';
 
 const VOWEL = 'aeiouyà-æè-ïò-öø-ýāăąēėęěīįōőœūůűơư\\u1ea0-\\u1ef9аеёиоуыэюяіїєαεηιουωάέήίόύώ';
-const NUCLEUS = new RegExp(`[${VOWEL}]+|[${UNSPACED}\\uac00-\\ud7af]`, 'gi');
+const NUCLEUS = new RegExp(`[${VOWEL}]+|[${SYLLABIC}]`, 'gi');
 /** The consonants that open a syllable: a cluster such as "br" or "ch", or else just the last. */
 const ONSET = /(?:[bcdfgpt]r|[bcfgp]l|[cgpstw]h|g[nl]|qu|[^'’-])['’]?$/i;
 const SILENT_ENDING = /(?:[^aeiouyl]e|[aeiouy]le|[^aeiouycgsxzh]es|[^aeiouytd]ed)\W*$/i;
