@@ -94,9 +94,12 @@ export class AppDriver {
       await this.songRow(title).click({ delay: LONG_PRESS_MS });
       await this.button('Add to set list').click();
       await this.button(index === 0 ? 'New set list' : name).click();
-      if (index > 0) continue;
-      await this.page.getByLabel('Name').fill(name);
-      await this.button('Save').click();
+      if (index === 0) {
+        await this.page.getByLabel('Name').fill(name);
+        await this.button('Save').click();
+      }
+      // An open dialog would take the next title's keys.
+      await this.button('Cancel').waitFor({ state: 'hidden' });
     }
     await search.clear();
   }
