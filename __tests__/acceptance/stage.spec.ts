@@ -6,7 +6,6 @@ import {
   openSecondWindow,
   secondsShown,
   setStore,
-  startSetList,
   unlockPrompt,
 } from '../support/stageSteps';
 import { midiGearOf, withMidiGear } from '../support/webMidi';
@@ -89,7 +88,8 @@ test('check 10: a pedal taught Next loads the next song of the set list', async 
   await app.launch({ prepare: withMidiGear });
   await app.addFiles([hundredSeconds('Harbour')]);
   await learn(app, 'Next');
-  await startSetList(app, ['Lanterns', 'Harbour', 'Via del Porto']);
+  await app.makeSetList('Friday', ['Lanterns', 'Harbour', 'Via del Porto']);
+  await app.openEntry('Friday', 0);
   await app.button('Play').click();
 
   await midiGearOf(app.page).stamp();

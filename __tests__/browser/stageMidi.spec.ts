@@ -1,7 +1,7 @@
 import type { AppDriver } from '../../scripts/browser/appDriver';
 import { expect, test } from '../support/browserTest';
 import { BEAT, hex, midiFile } from '../support/midiBuilder';
-import { learn, secondsShown, startSetList, unlockPrompt } from '../support/stageSteps';
+import { learn, secondsShown, unlockPrompt } from '../support/stageSteps';
 import { midiGearOf, MODULE, PEDAL, withMidiGear, type Sent } from '../support/webMidi';
 
 const GS_RESET = '41 10 42 12 40 00 7F 00 41 F7';
@@ -142,7 +142,8 @@ test('the pedal works on every tab, after replugging and after a restart', async
   await learn(app, 'Prev', 67);
   // Left waiting, it must not take the next stamp.
   await app.button('Learn Prev').click();
-  await startSetList(app, ['Lanterns', 'Via del Porto']);
+  await app.makeSetList('Friday', ['Lanterns', 'Via del Porto']);
+  await app.openEntry('Friday', 0);
   let gear = midiGearOf(app.page);
 
   const steps = [

@@ -38,24 +38,6 @@ export async function learn(app: AppDriver, action: string, controller = 64) {
   await expect(app.page.getByText(`Controller ${controller}`)).toBeVisible();
 }
 
-/** Makes a set list of these songs and opens its first entry in the Player. */
-export async function startSetList(app: AppDriver, titles: string[]) {
-  await app.openTab('Library');
-  for (const [index, title] of titles.entries()) {
-    await app.songRow(title).click({ delay: 800 });
-    await app.button('Add to set list').click();
-    await app.button(index === 0 ? 'New set list' : 'Friday').click();
-    if (index > 0) continue;
-    await app.page.getByLabel('Name').fill('Friday');
-    await app.button('Save').click();
-  }
-  await app.openTab('Set Lists');
-  await app.page.getByTestId('set-list-row').click();
-  await expect(app.page.getByTestId('entry-row')).toHaveCount(titles.length);
-  await app.page.getByTestId('entry-row').first().click();
-  await app.page.getByRole('heading', { name: titles[0] }).waitFor();
-}
-
 /** Connects the browser's kind of display, and gives its page. */
 export async function openSecondWindow(app: AppDriver) {
   await app.button('No display is connected').click();
