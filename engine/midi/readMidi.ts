@@ -1,12 +1,13 @@
-import { parseMidi, type MidiData, type MidiHeader } from 'midi-file';
+import type { MidiHeader } from 'midi-file';
 import { barMap } from './bars';
-import { bytesOf } from './bytes';
-import { findChunks, type Container } from './chunks';
+import { findChunks } from './chunks';
 import { DrumTracker } from './drums';
 import { checkMidiSize } from './limits';
+import { parseChunk } from './parseChunk';
+import { playable } from './playable';
 import { byTick } from './search';
+import { Survey } from './survey';
 import { metricalTempo, smpteTempo } from './tempo';
-import { Timeline } from './timeline';
 import type { MidiSong, TempoMap, TimedEvent } from './types';
 
 export { checkMidiSize, MAX_MIDI_BYTES } from './limits';
@@ -17,56 +18,47 @@ const MAX_TAIL_MS = 4000;
 /** Reads all that can be read. Throws, with the cause in a user's words, if nothing can be played. */
 export function readMidi(bytes: Uint8Array): MidiSong {
   checkMidiSize(bytes.length);
-  const container = findChunks(bytes);
-  const timeline = new Timeline();
-  const xf = { XFIH: new Timeline(), XFKM: new Timeline() };
-  const { header } = parseChunk(container, new Uint8Array());
-  for (const { id, body } of container.chunks) {
-    const target = id === 'XFIH' || id === 'XFKM' ? xf[id] : timeline;
+  const { header: headerBytes, chunks, damagedTracks } = findChunks(bytes);
+  const { header } = parseChunk(headerBytes, new Uint8Array());
+  const eventsOf = (body: Uint8Array) => parseChunk(headerBytes, body).tracks[0] ?? [];
+  const bodiesOf = (id: string) => chunks.flatMap(chunk => (chunk.id === id ? [chunk.body] : []));
+  const xfChunk = (id: string) => bodiesOf(id).flatMap(body => playable(eventsOf(body), 0));
+
+  const survey = new Survey();
+  const parts = bodiesOf('MTrk').map(body => {
     // Format 2 holds separate pieces, which play one after another.
-    const startTick = header.format === 2 ? target.lastTick : 0;
-    target.addTrack(parseChunk(container, body).tracks[0] ?? [], startTick);
+    const startTick = header.format === 2 ? survey.lastTick : 0;
+    survey.addTrack(eventsOf(body), startTick);
+    return { body, startTick };
+  });
+  survey.sort();
+  const { annotations, notes, signatures, trackHasNotes } = survey;
+  if (!trackHasNotes.includes(true)) {
+    throw new Error(
+      `The file ${damagedTracks > 0 ? 'is damaged and has' : 'has'} no notes to play.`,
+    );
   }
 
-  const { tracks, annotations, notes } = timeline;
-  if (notes.every(channel => channel.length === 0)) {
-    const cause = container.damagedTracks > 0 ? 'is damaged and has' : 'has';
-    throw new Error(`The file ${cause} no notes to play.`);
-  }
-  timeline.sortNotes();
-
-  const signatures = annotations
-    .flatMap(track => track.filter(({ type }) => type === 'setTempo' || type === 'timeSignature'))
-    .sort(byTick);
   const { ticksPerBeat, tempo } = timeBase(header, signatures);
-  const endTick = endOf(timeline, tempo);
+  const endTick = endOf(survey, tempo);
+  let tracks: TimedEvent[][] | undefined;
   return {
     ticksPerBeat,
-    tracks,
+    // Only playback needs every event. Letting them go until then makes a scan much faster.
+    get tracks() {
+      return (tracks ??= parts.map(({ body, startTick }) => playable(eventsOf(body), startTick)));
+    },
+    trackHasNotes,
     annotations,
-    xfChunks: { information: xf.XFIH.annotations.flat(), karaoke: xf.XFKM.annotations.flat() },
+    xfChunks: { information: xfChunk('XFIH'), karaoke: xfChunk('XFKM') },
     notes,
-    drums: drumChannels(timeline),
+    drums: drumChannels(survey),
     tempo,
     bars: barMap(signatures, ticksPerBeat),
     endTick,
     durationMs: Math.round(tempo.msAt(endTick)),
-    warning: damageWarning(container.damagedTracks),
+    warning: damageWarning(damagedTracks),
   };
-}
-
-const ONE_TRACK_FILE = bytesOf('MThd\0\0\0\x06......MTrk....');
-
-/** `midi-file` reads only whole files, so each chunk is handed to it as a file of one track. */
-function parseChunk({ header }: Container, body: Uint8Array): MidiData {
-  const file = new Uint8Array(ONE_TRACK_FILE.length + body.length);
-  file.set(ONE_TRACK_FILE);
-  file.set(header, 8);
-  file.set(body, ONE_TRACK_FILE.length);
-  const fields = new DataView(file.buffer);
-  fields.setUint16(10, 1);
-  fields.setUint32(18, body.length);
-  return parseMidi(file);
 }
 
 function timeBase(header: MidiHeader, signatures: TimedEvent[]) {
@@ -79,17 +71,11 @@ function timeBase(header: MidiHeader, signatures: TimedEvent[]) {
   return { ticksPerBeat: Math.ceil((ticksPerSecond * 60) / tempo.firstBpm), tempo };
 }
 
-function endOf({ annotations, lastSound, lastTick }: Timeline, tempo: TempoMap): number {
-  let lastHeard = lastSound;
-  for (const track of annotations) {
-    const lastWord = track.filter(event => event.type === 'lyrics').pop();
-    lastHeard = Math.max(lastHeard, lastWord?.tick ?? 0);
-  }
+function endOf({ lastHeard, lastTick }: Survey, tempo: TempoMap): number {
   return Math.min(lastTick, Math.ceil(tempo.tickAt(tempo.msAt(lastHeard) + MAX_TAIL_MS)));
 }
 
-function drumChannels({ setup, notes }: Timeline): boolean[] {
-  setup.sort(byTick);
+function drumChannels({ setup, notes }: Survey): boolean[] {
   const tracker = new DrumTracker();
   const drums: boolean[] = [];
   const entries = notes.map((list, channel) => ({ channel, tick: list[0]?.tick ?? Infinity }));

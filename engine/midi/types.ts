@@ -25,9 +25,10 @@ export interface BarMap {
 
 export interface MidiSong {
   ticksPerBeat: number;
-  /** Each track's events, in file order. */
-  tracks: TimedEvent[][];
-  /** Each track's meta and SysEx events alone, in file order. */
+  /** Each track's events, in file order. They are read from the file's bytes when first asked for. */
+  readonly tracks: TimedEvent[][];
+  trackHasNotes: boolean[];
+  /** Each track's meta events and SysEx, and its controller 31, which karaoke files time words by. */
   annotations: TimedEvent[][];
   /** Yamaha's XFIH and XFKM chunks, which follow the tracks; empty when absent. */
   xfChunks: { information: TimedEvent[]; karaoke: TimedEvent[] };

@@ -8,6 +8,7 @@ export type NoteNames = 'letters' | 'italian' | 'german';
 const NO_CHORD_NAME = /^(n\.\s?c\.?|no\s?chord)$/i;
 const KNOWN_SUFFIX =
   /^(?:[Mm]aj|MAJ|[Mm]in|MIN|mi|[Mm]a(?=\d)|dim|au[gm]|sus|add|alt|th|1[13]|[245679mM#b+\-()/,_ø°ºΔ ]|^o)*$/;
+const SIGNS: Record<string, string | undefined> = { '♯': '#', '♭': 'b' };
 const LONGEST_NAME = 32;
 
 const pitchesOf = (names: string[]) => new Map(names.map((name, i) => [name, LETTER_PITCHES[i]!]));
@@ -35,7 +36,7 @@ export interface ChordReading {
 }
 
 export function parseChord(name: string, noteNames: NoteNames = 'letters'): ChordReading | null {
-  const text = name.trim().replace(/\s+/g, ' ').replace(/♯/g, '#').replace(/♭/g, 'b');
+  const text = name.trim().replace(/\s+|[♯♭]/g, sign => SIGNS[sign] ?? ' ');
   if (NO_CHORD_NAME.test(text)) return { chord: NO_CHORD, isWhole: true };
 
   const { pattern, pitches } = GRAMMARS[noteNames];

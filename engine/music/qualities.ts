@@ -76,6 +76,7 @@ const BY_SPELLING = new Map(
 /** The one spelling of a chord's suffix. An unknown suffix is kept as written. */
 export function normalQuality(suffix: string): string {
   const written = suffix.trim();
+  if (Object.hasOwn(QUALITIES, written)) return written;
   return BY_SPELLING.get(simplify(written)) ?? written;
 }
 

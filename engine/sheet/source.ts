@@ -1,7 +1,7 @@
 import { startsWith } from '../midi/bytes';
 import { byTick } from '../midi/search';
 import type { MidiSong, TimedEvent } from '../midi/types';
-import { songDecoder, type Decode } from './charset';
+import { isPlain, songDecoder, type Decode } from './charset';
 
 const STREAM_KINDS = ['lyrics', 'text', 'marker', 'cuePoint', 'trackName'] as const;
 export type StreamKind = (typeof STREAM_KINDS)[number];
@@ -25,6 +25,8 @@ export interface TextStream {
 export interface Source {
   midi: MidiSong;
   streams: TextStream[];
+  /** Makers' own messages, for `messagesOf`. */
+  messages: Record<'sysEx' | 'sequencerSpecific', { tick: number; data: ArrayLike<number> }[]>;
   decode: Decode;
 }
 
@@ -38,40 +40,46 @@ export function openSource(
   midi: MidiSong,
   declaredCharset: (undecoded: TextStream[]) => string | undefined,
 ): Source {
-  const streams = [
-    ...streamsOf(midi.xfChunks.karaoke, 'XFKM'),
-    ...streamsOf(midi.xfChunks.information, 'XFIH'),
-    ...midi.annotations.flatMap(streamsOf),
-  ];
-  const rawsOf = (stream: TextStream) => stream.events.map(event => event.raw);
-  const longestFirst = streams.map(s => rawsOf(s).join('')).sort((a, b) => b.length - a.length);
-  const decode = songDecoder(declaredCharset(streams), longestFirst);
-  for (const stream of streams) {
-    decode(rawsOf(stream)).forEach((text, i) => {
-      stream.events[i]!.text = text.includes('\0') ? text.replace(/\0/g, '') : text;
-    });
+  const streams: TextStream[] = [];
+  const messages: Source['messages'] = { sysEx: [], sequencerSpecific: [] };
+  function collect(annotations: TimedEvent[], track: TextStream['track']): void {
+    const byKind: Partial<Record<string, TextEvent[]>> = {};
+    for (let i = 0; i < annotations.length; i++) {
+      const event = annotations[i]!;
+      const { type, tick } = event;
+      if (type === 'sysEx' || type === 'sequencerSpecific') {
+        messages[type].push({ tick, data: event.data });
+      } else if ('text' in event) {
+        (byKind[type] ??= []).push({ tick, text: event.text, raw: event.text });
+      }
+    }
+    for (const kind of STREAM_KINDS) {
+      if (byKind[kind]) streams.push({ kind, track, events: byKind[kind] });
+    }
   }
-  return { midi, streams, decode };
-}
+  collect(midi.xfChunks.karaoke, 'XFKM');
+  collect(midi.xfChunks.information, 'XFIH');
+  midi.annotations.forEach(collect);
 
-function streamsOf(annotations: TimedEvent[], track: TextStream['track']): TextStream[] {
-  const byKind: Partial<Record<string, TextEvent[]>> = {};
-  for (const event of annotations) {
-    if (!('text' in event)) continue;
-    (byKind[event.type] ??= []).push({ tick: event.tick, text: event.text, raw: event.text });
-  }
-  return STREAM_KINDS.flatMap(kind => {
-    const events = byKind[kind];
-    return events ? { kind, track, events } : [];
+  const raws = streams.map(({ events }) => events.map(event => event.raw));
+  const wholes = raws.map(parts => parts.join(''));
+  const decode = songDecoder(declaredCharset(streams), wholes);
+  streams.forEach(({ events }, n) => {
+    if (isPlain(wholes[n]!)) return;
+    decode(raws[n]!).forEach((text, i) => (events[i]!.text = text));
   });
+  return { midi, streams, messages, decode };
 }
 
 export function streamsOfKind(streams: TextStream[], kind: StreamKind): TextStream[] {
   return streams.filter(stream => stream.kind === kind);
 }
 
-export function eventsOfKind(streams: TextStream[], kind: StreamKind): TextEvent[] {
-  return ([] as TextEvent[]).concat(...streamsOfKind(streams, kind).map(({ events }) => events));
+/** The events of a kind whose text starts with a sign. */
+export function eventsStarting(streams: TextStream[], kind: StreamKind, sign: string): TextEvent[] {
+  return streamsOfKind(streams, kind).flatMap(({ events }) =>
+    events.filter(({ text }) => text[0] === sign[0] && text.startsWith(sign)),
+  );
 }
 
 export function withoutEvents(source: Source, taken: TextEvent[]): Source {
@@ -86,18 +94,18 @@ export function withoutEvents(source: Source, taken: TextEvent[]): Source {
 
 /** A maker's own messages, from all tracks in order of time. */
 export function messagesOf(
-  { annotations, xfChunks }: MidiSong,
-  type: 'sysEx' | 'sequencerSpecific',
+  { messages }: Source,
+  type: keyof Source['messages'],
   prefix: number[],
 ): Message[] {
-  const messages: Message[] = [];
-  for (const track of [...annotations, xfChunks.information, xfChunks.karaoke]) {
-    for (let i = 0; i < track.length; i++) {
-      const event = track[i]!;
-      if (event.type === type && startsWith(event.data, prefix)) {
-        messages.push({ tick: event.tick, data: Array.from(event.data).slice(prefix.length) });
-      }
-    }
-  }
-  return messages.sort(byTick);
+  return messages[type]
+    .filter(({ data }) => startsWith(data, prefix))
+    .map(({ tick, data }) => ({ tick, data: bytesFrom(data, prefix.length) }))
+    .sort(byTick);
+}
+
+function bytesFrom(data: ArrayLike<number>, start: number): number[] {
+  const bytes: number[] = [];
+  for (let i = start; i < data.length; i++) bytes.push(data[i]!);
+  return bytes;
 }

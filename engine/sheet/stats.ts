@@ -9,6 +9,12 @@ export function shareOf<T>(items: readonly T[], test: (item: T, index: number) =
   return countOf(items, test) / Math.max(items.length, 1);
 }
 
+/** At most `size` items, taken at even steps: enough to learn a file's habits from. */
+export function sampleOf<T>(items: T[], size: number): T[] {
+  if (items.length <= size) return items;
+  return Array.from({ length: size }, (_, i) => items[Math.floor((i * items.length) / size)]!);
+}
+
 export function sumOf<T>(items: readonly T[], valueOf: (item: T, index: number) => number): number {
   return items.reduce((sum, item, index) => sum + valueOf(item, index), 0);
 }

@@ -17,6 +17,7 @@ export class Harmony {
   private readonly lastStep: number;
   /** For each pitch class, and for all together, how much has sounded before each step. */
   private readonly soundedBefore: Int32Array[];
+  private readonly triads = new Map<string, number[]>();
 
   constructor(midi: MidiSong) {
     this.stepsPerTick = STEPS_PER_BEAT / midi.ticksPerBeat;
@@ -60,7 +61,9 @@ export class Harmony {
 
   private rowsOf(chord: Chord): Int32Array[] {
     if (isNoChord(chord)) return [];
-    return triadOf(chord.quality).map(step => this.soundedBefore[(chord.root + step) % 12]!);
+    const triad = this.triads.get(chord.quality) ?? triadOf(chord.quality);
+    this.triads.set(chord.quality, triad);
+    return triad.map(step => this.soundedBefore[(chord.root + step) % 12]!);
   }
 
   private markEdges(notes: Note[]): void {

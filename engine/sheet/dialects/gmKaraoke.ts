@@ -1,4 +1,4 @@
-import { eventsOfKind, streamsOfKind, type TextEvent } from '../source';
+import { eventsStarting, streamsOfKind, type TextEvent } from '../source';
 import { readMarks } from '../words/marks';
 import type { Dialect } from './types';
 
@@ -13,7 +13,7 @@ const CHARSETS: [RegExp, string][] = [
 /** A tag that is left open ends at the next one. */
 const TAG = /\{[@#][^{}]*\}?/g;
 
-const hasTag = ({ text }: TextEvent) => text.includes('{@') || text.includes('{#');
+const hasTag = ({ text }: TextEvent) => text[0] === '{' && (text[1] === '@' || text[1] === '#');
 
 /** GM karaoke (RP-017 and RP-026): a syllable in each lyric event, and CR or LF after a line. */
 export const gmKaraoke: Dialect = {
@@ -32,8 +32,7 @@ export const gmKaraoke: Dialect = {
     }),
 
   names({ streams }) {
-    const tags = eventsOfKind(streams, 'lyrics')
-      .filter(hasTag)
+    const tags = eventsStarting(streams, 'lyrics', '{')
       .map(({ text }) => text)
       .join('');
     return {

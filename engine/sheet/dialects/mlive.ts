@@ -11,21 +11,24 @@ const FIRST_LINE = 0x04;
 const LAST_LINE = 0x07;
 const NEXT_LINE = 0x08;
 
-function commandsOf({ midi }: Source) {
-  return messagesOf(midi, 'sysEx', WORD_BOX).map(({ tick, data: [command = 0, ...rest] }) => {
-    const text = rest.filter(byte => byte >= 0x20 && byte !== 0xf7);
-    return { tick, command, raw: text.map(byte => String.fromCharCode(byte)).join('') };
-  });
+/** Without the line feed and the F7 that may close it. */
+function textOf(data: number[]): string {
+  let raw = '';
+  for (const byte of data) if (byte >= 0x20 && byte !== 0xf7) raw += String.fromCharCode(byte);
+  return raw;
 }
 
 /** Pages of four lines are sent ahead of the singing; a line's time is when it is selected. */
 function selectedLines(source: Source): Syllable[] {
-  const commands = commandsOf(source).filter(({ command }) => command !== CHORD);
-  const texts = source.decode(commands.map(({ raw }) => raw));
+  const commands = messagesOf(source, 'sysEx', WORD_BOX);
+  const texts = source.decode(
+    commands.map(({ data }) => (data[0] === CHORD ? '' : textOf(data.slice(1)))),
+  );
   const lines: Syllable[] = [];
   let page: string[] = [];
   let selected = 0;
-  commands.forEach(({ tick, command }, i) => {
+  commands.forEach(({ tick, data }, i) => {
+    const command = data[0] ?? 0;
     if (command === FIRST_LINE) [page, selected] = [[], 0];
     if (command >= FIRST_LINE && command <= LAST_LINE) page[command - FIRST_LINE] = texts[i]!;
     const text = command === NEXT_LINE && page[selected++];
@@ -39,12 +42,17 @@ export const mlive: Dialect = {
   format: 'mlive',
 
   chords(source) {
-    const events = commandsOf(source).filter(({ command }) => command === CHORD);
-    const marks = namedChords(events.map(({ tick, raw }) => ({ tick, name: raw })));
+    const messages = messagesOf(source, 'sysEx', [...WORD_BOX, CHORD]);
+    const marks = namedChords(messages.map(({ tick, data }) => ({ tick, name: textOf(data) })));
     return [{ marks, usualLead: 1 }];
   },
 
   voices: source => [followCursor(selectedLines(source), source.midi)],
 
-  names: source => namesOnCard(selectedLines(source).map(line => line.text)),
+  // The first page is a title card.
+  names(source) {
+    const firstOf = (line: number) =>
+      messagesOf(source, 'sysEx', [...WORD_BOX, line])[0]?.data ?? [];
+    return namesOnCard(source.decode([FIRST_LINE, FIRST_LINE + 1].map(firstOf).map(textOf)));
+  },
 };

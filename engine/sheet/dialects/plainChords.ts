@@ -1,7 +1,7 @@
 import { isNoChord } from '../../music/chords';
 import { parseChordNames } from '../../music/parseChord';
 import type { TextEvent, TextStream } from '../source';
-import { countOf, median } from '../stats';
+import { countOf, median, sampleOf } from '../stats';
 import type { ChordMark } from '../types';
 import { isCaption } from '../words/notSung';
 import type { ChordTrack, Dialect } from './types';
@@ -13,7 +13,8 @@ const MIN_SHARE: Partial<Record<TextStream['kind'], number>> = {
   lyrics: 0.9,
 };
 const REHEARSAL_LETTER = /^[A-H][1-5]?$/;
-const CHORD_START = /^\s*%?([A-HRMSLN]|[a-g]b?[mø]|[a-g]b?o|(do|re|mi|fa|sol|la|si))/;
+/** So many events are tried first, which turns nearly every stream of words away cheaply. */
+const TRIAL_SIZE = 12;
 
 interface Found {
   event: TextEvent;
@@ -27,10 +28,13 @@ const nameIn = (text: string) => text.trim().replace(/^%/, '');
 function chordTrack({ kind, events }: TextStream, ticksPerBeat: number): ChordTrack | [] {
   const minShare = MIN_SHARE[kind];
   if (!minShare) return [];
-  const said = events.filter(({ tick, text }) => tick > 0 && !/^\s*([@*]|%[-+]|$)/.test(text));
-  if (countOf(said, ({ text }) => CHORD_START.test(text)) < (minShare / 2) * said.length) return [];
+  const timed = events.filter(({ tick }) => tick > 0);
+  const trial = sampleOf(timed, TRIAL_SIZE);
+  if (trial !== timed && chordsIn(trial).length < (minShare / 3) * TRIAL_SIZE) return [];
 
   const found = chordsIn(events);
+  if (found.length === 0) return [];
+  const said = timed.filter(({ text }) => !/^\s*([@*]|%[-+]|$)/.test(text));
   const rivals = countOf(said, ({ text }) => !isCaption(text));
   if (countOf(found, ({ event }) => event.tick > 0) < minShare * rivals) return [];
   if (!readsAsHarmony(found, kind, ticksPerBeat)) return [];

@@ -1,20 +1,20 @@
 import { byTick } from '../../midi/search';
 import { namedChords } from '../chords/named';
-import { eventsOfKind, streamsOfKind, type TextEvent } from '../source';
+import { eventsStarting, streamsOfKind, type TextEvent } from '../source';
 import { shareOf } from '../stats';
 import { followCursor } from '../words/cursor';
 import type { Dialect } from './types';
 
 const CHORD = /^%\s*([A-H]|do|re|mi|fa|sol|la|si|RE|MI|SOL|LA|SI|[RMSL][eioa]|N\.?C|No ?[Cc]hord)/;
 
-const isLine = ({ text }: TextEvent) => text.startsWith('<');
+const isLine = ({ text }: TextEvent) => text[0] === '<';
 
 /** Solton and Ketron: lyric events that start with "%" for a chord and with "<" for a line. */
 export const solton: Dialect = {
   format: 'solton',
 
   chords({ streams }) {
-    const marked = eventsOfKind(streams, 'lyrics').filter(({ text }) => text.startsWith('%'));
+    const marked = eventsStarting(streams, 'lyrics', '%');
     const named = marked.filter(({ text }) => CHORD.test(text)).sort(byTick);
     if (named.length === 0) return [];
     const marks = namedChords(named.map(({ tick, text }) => ({ tick, name: text.slice(1) })));

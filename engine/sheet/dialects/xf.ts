@@ -1,6 +1,6 @@
 import { byTick, lastUpTo, tickOf } from '../../midi/search';
 import { yamahaChords } from '../chords/yamahaBytes';
-import { eventsOfKind, messagesOf, streamsOfKind, type TextStream } from '../source';
+import { eventsStarting, messagesOf, streamsOfKind, type TextStream } from '../source';
 import { readMarks } from '../words/marks';
 import type { Dialect, Voice } from './types';
 
@@ -16,7 +16,7 @@ const CHARSETS: Record<string, string | undefined> = {
 
 /** The fields of a header such as "$Lyrc:1,2:100:L1"; none if the file lacks it. */
 function header(streams: TextStream[], kind: 'cuePoint' | 'text', name: string): string[] {
-  const event = eventsOfKind(streams, kind).find(({ text }) => text.startsWith(`${name}:`));
+  const [event] = eventsStarting(streams, kind, `${name}:`);
   return event?.text.split(':').map(field => field.trim()) ?? [];
 }
 
@@ -27,9 +27,7 @@ const isJapanese = (streams: TextStream[]) => lyricsHeader(streams)[3] === 'JP';
 const withoutReading = (name?: string) => name?.replace(/[(（][\u3040-\u30ff\s]+[)）]\/?/g, '');
 
 function voiceOf({ events }: TextStream, streams: TextStream[]): Voice {
-  const singers = eventsOfKind(streams, 'cuePoint')
-    .filter(({ text }) => /^&[a-z]$/.test(text))
-    .sort(byTick);
+  const singers = eventsStarting(streams, 'cuePoint', '&').sort(byTick);
   const isSung = (tick: number) => lastUpTo(singers, tick, tickOf)?.text !== NOT_SUNG;
   // A lone "%" offers a break to small screens. In Japanese, brackets hold a reading, and plain
   // spaces make room for it.
@@ -48,7 +46,7 @@ export const xf: Dialect = {
   charset: streams =>
     CHARSETS[lyricsHeader(streams)[3] ?? header(streams, 'text', 'XFln')[1] ?? ''],
 
-  chords: ({ midi }) => [{ marks: yamahaChords(messagesOf(midi, 'sequencerSpecific', CHORD)) }],
+  chords: source => [{ marks: yamahaChords(messagesOf(source, 'sequencerSpecific', CHORD)) }],
 
   voices({ streams }) {
     const hasHeader = lyricsHeader(streams).length > 0;
@@ -66,8 +64,8 @@ export const xf: Dialect = {
     };
   },
 
-  melodyChannels: ({ midi, streams }) => [
-    ...(lyricsHeader(streams)[1]?.split(',').map(Number) ?? []),
-    ...(messagesOf(midi, 'sequencerSpecific', GUIDE_TRACK)[0]?.data.slice(0, 1) ?? []),
+  melodyChannels: source => [
+    ...(lyricsHeader(source.streams)[1]?.split(',').map(Number) ?? []),
+    ...(messagesOf(source, 'sequencerSpecific', GUIDE_TRACK)[0]?.data.slice(0, 1) ?? []),
   ],
 };

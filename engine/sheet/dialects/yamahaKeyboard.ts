@@ -7,8 +7,8 @@ const RECORDED_CHORD = [0x43, 0x76, 0x1a, 0x03];
 
 /** The chords that Yamaha's arranger keyboards record as they are played. */
 export const yamahaKeyboard: Dialect = {
-  chords: ({ midi }) => [
-    { marks: yamahaChords(messagesOf(midi, 'sysEx', CHORD_CONTROL)) },
-    { marks: yamahaChords(messagesOf(midi, 'sequencerSpecific', RECORDED_CHORD)) },
+  chords: source => [
+    { marks: yamahaChords(messagesOf(source, 'sysEx', CHORD_CONTROL)) },
+    { marks: yamahaChords(messagesOf(source, 'sequencerSpecific', RECORDED_CHORD)) },
   ],
 };

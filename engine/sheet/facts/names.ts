@@ -57,8 +57,7 @@ export function namesInFileName(fileName: string): Names & { title: string } {
 
 /** The first track's name is the song's, unless that track is one player's part among others. */
 export function namesInFirstTrack({ midi, streams }: Source, fileName: string): Names {
-  const { tracks } = midi;
-  if (tracks.length > 1 && tracks[0]!.some(event => event.type === 'noteOn')) return {};
+  if (midi.trackHasNotes.length > 1 && midi.trackHasNotes[0]) return {};
   const name = streamsOfKind(streams, 'trackName').find(({ track }) => track === 0)?.events[0];
   const [title = ''] = cleanAll([name?.text]);
 

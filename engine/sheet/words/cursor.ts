@@ -74,9 +74,9 @@ function sweepsByLine(lines: Syllable[], midi: MidiSong): Sweep[] {
   return sweeps;
 }
 
-function cursorMoves({ tracks }: MidiSong): Sweep {
+function cursorMoves({ annotations }: MidiSong): Sweep {
   const moves: Sweep = [];
-  for (const track of tracks) {
+  for (const track of annotations) {
     for (let i = 0; i < track.length; i++) {
       const event = track[i]!;
       if (event.type !== 'controller' || event.controllerType !== CURSOR_CONTROLLER) continue;

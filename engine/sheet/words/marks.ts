@@ -20,21 +20,30 @@ const ESCAPES: Record<string, string | undefined> = { r: '\n', n: '\n', t: ' ' }
  * freely that one reader serves them all: a line breaks exactly where its mark stands.
  */
 export function readMarks(events: Syllable[], { isMarked, hasEscapes }: Conventions): Voice {
-  const quotesAreEscaped = events.some(({ text }) => ESCAPED_APOSTROPHE.test(text));
-  const slashes = countOf(events, ({ text }) => text.search(SLASH_AT_EDGE) >= 0);
-  const returns = countOf(events, ({ text }) => text.includes('\r') || text.includes('\n'));
-  const slashBreaks = isMarked || slashes > Math.min(returns / 4, 3);
+  const marked = events.filter(({ text }) => ANY_MARK.test(text));
+  const quotesAreEscaped = marked.some(({ text }) => ESCAPED_APOSTROPHE.test(text));
+  const slashBreaks = isMarked || usesSlashes(marked);
 
-  return events.map(({ tick, text }) => {
-    if (!ANY_MARK.test(text)) return { tick, text };
+  function plainText(text: string): string {
+    if (text === '\r') return '\n';
     let plain = text.replace(/\r|&#x[AD];|^\/$/g, '\n').replace(/&quot;/g, '"');
     if (quotesAreEscaped) plain = plain.replace(/\\(?=['"])/g, '');
     if (hasEscapes) plain = plain.replace(/\\([rnt{}[\]])/g, (_, sign) => ESCAPES[sign] ?? sign);
     if (slashBreaks) plain = plain.replace(SLASH_AT_EDGE, '\n');
-    plain = plain
+    return plain
       .replace(/^\n?</, '\n')
       .replace(/^(\n?)>+/, '$1')
       .replace(/[\\^]/g, ' ');
-    return { tick, text: plain };
-  });
+  }
+
+  let next = 0;
+  return events.map(event =>
+    event === marked[next] ? { tick: event.tick, text: plainText(marked[next++]!.text) } : event,
+  );
+}
+
+/** Among lines that end in CR, a stray slash is text, as in "Universal/" and "MCA". */
+function usesSlashes(marked: Syllable[]): boolean {
+  const returns = countOf(marked, ({ text }) => text.includes('\r'));
+  return countOf(marked, ({ text }) => text.search(SLASH_AT_EDGE) >= 0) > Math.min(returns / 4, 3);
 }

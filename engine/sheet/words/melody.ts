@@ -1,4 +1,4 @@
-import { countUpTo, tickOf } from '../../midi/search';
+import { countUpTo } from '../../midi/search';
 import type { MidiSong, Note } from '../../midi/types';
 import { bestOf, shareOf } from '../stats';
 import { wordCount } from './letters';
@@ -40,7 +40,8 @@ export function partsOf(midi: MidiSong, syllableCount: number): Melody[] {
 
 /** The channel whose notes start where the syllables do, and seldom elsewhere. */
 export function findMelody(lines: TimedText[], midi: MidiSong): Melody | null {
-  const syllableTicks = lines.flatMap(toSyllables).map(tickOf);
+  const syllableTicks: number[] = [];
+  for (const line of lines) toSyllables(line).forEach(({ tick }) => syllableTicks.push(tick));
   if (syllableTicks.length === 0) return null;
   const agreement = ({ onsets, slack }: Melody) => {
     let matched = 0;

@@ -43,7 +43,9 @@ export function readWords(voices: Voice[], { midi, names, hasChords }: Song): Wo
     lines: lines
       .flatMap(line => breakIfLong(line, midi))
       .flatMap(line => (hasChords || chords.length > 0 ? breakAtRests(line, midi) : line))
-      .map(line => toSyllables(line).map(composed)),
+      .map(line =>
+        COMBINING_MARK.test(line.text) ? toSyllables(line).map(composed) : toSyllables(line),
+      ),
     channel: melody?.channel ?? null,
     chords,
     names: namesOnCard(card),
@@ -51,6 +53,5 @@ export function readWords(voices: Voice[], { midi, names, hasChords }: Song): Wo
 }
 
 /** Vietnamese files store a letter and its tone mark apart. */
-function composed({ tick, text }: Syllable): Syllable {
-  return { tick, text: /[\u0300-\u036f]/.test(text) ? text.normalize('NFC') : text };
-}
+const COMBINING_MARK = /[\u0300-\u036f]/;
+const composed = ({ tick, text }: Syllable): Syllable => ({ tick, text: text.normalize('NFC') });

@@ -1,9 +1,11 @@
 import type { Voice } from '../dialects/types';
-import { countOf, shareOf, sumOf } from '../stats';
+import { countOf, sampleOf, shareOf } from '../stats';
 import { hasLetter, isSyllabic, isUnspaced, LETTER, wordCount } from './letters';
 
 /** No language's words average this many letters, so the spaces must be missing. */
 const IMPOSSIBLE_WORD_LENGTH = 11;
+const SAMPLE_SIZE = 48;
+const HYPHEN = /[-\u00ad=]/;
 const TRAILING_HYPHEN = new RegExp(`(?<=[${LETTER}'])[-\\u00ad=]+ *$`);
 const LEADING_HYPHEN = new RegExp(`^ *-(?=[${LETTER}])`);
 const ENDS_IN_LETTER = new RegExp(`[${LETTER}]$`);
@@ -12,9 +14,9 @@ const STARTS_WITH_LETTER = new RegExp(`^[${LETTER}]`);
 /** Brings a file's own way of parting lines, words and syllables to plain breaks and spaces. */
 export function mendSpacing(voice: Voice): Voice {
   const pieces = voice.filter(({ text }) => text !== '');
-  const sung = pieces.filter(({ text }) => hasLetter(text));
+  const sung = sampleOf(pieces, SAMPLE_SIZE).filter(({ text }) => hasLetter(text));
   const whole = pieces.map(({ text }) => text).join('');
-  const hasBreaks = countOf(pieces, ({ text }) => text.includes('\n')) >= sung.length / 3;
+  const hasBreaks = whole.split('\n').length > pieces.length / 4;
   const isPhrase = (text: string) => (isUnspaced(text) ? text.length >= 8 : wordCount(text) >= 3);
 
   if (!hasBreaks && shareOf(sung, ({ text }) => isPhrase(text)) > 0.5) {
@@ -27,7 +29,8 @@ export function mendSpacing(voice: Voice): Voice {
   const isPadded =
     shareOf(sung, ({ text }) => text.startsWith(' ')) > 0.9 &&
     shareOf(sung, ({ text }) => text.endsWith(' ')) > 0.3;
-  return joinHyphens(isPadded ? edited(pieces, text => text.replace(/^ /, '')) : pieces);
+  const spaced = isPadded ? edited(pieces, text => text.replace(/^ /, '')) : pieces;
+  return HYPHEN.test(whole) ? joinHyphens(spaced) : spaced;
 }
 
 function edited(pieces: Voice, edit: (text: string) => string): Voice {
@@ -38,13 +41,16 @@ function edited(pieces: Voice, edit: (text: string) => string): Voice {
 function joinHyphens(pieces: Voice): Voice {
   const hyphens = countOf(
     pieces,
-    ({ text }) =>
-      text.search(/[-\u00ad=]/) >= 0 && (TRAILING_HYPHEN.test(text) || LEADING_HYPHEN.test(text)),
+    ({ text }) => HYPHEN.test(text) && (TRAILING_HYPHEN.test(text) || LEADING_HYPHEN.test(text)),
   );
   if (hyphens === 0) return pieces;
-  const bareJoins = sumOf(pieces, ({ text }, i) =>
-    Number(ENDS_IN_LETTER.test(text) && STARTS_WITH_LETTER.test(pieces[i + 1]?.text ?? '')),
+  const neighbours = sampleOf(
+    pieces.slice(1).map((piece, i) => [pieces[i]!, piece] as const),
+    SAMPLE_SIZE,
   );
+  const bareJoins =
+    pieces.length *
+    shareOf(neighbours, ([a, b]) => ENDS_IN_LETTER.test(a.text) && STARTS_WITH_LETTER.test(b.text));
   if (hyphens < bareJoins / 4) return pieces;
 
   const joined: Voice = [];
