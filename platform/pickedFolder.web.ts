@@ -6,6 +6,7 @@ import { handleSource } from './handleSource.web';
 
 /** Chromium's own additions to the File System API. */
 interface FolderHandle extends FileSystemDirectoryHandle {
+  queryPermission(): Promise<PermissionState>;
   requestPermission(): Promise<PermissionState>;
 }
 declare const showDirectoryPicker: () => Promise<FolderHandle>;
@@ -30,11 +31,15 @@ export async function pickFolder(): Promise<PickedFolder | null> {
 
 export function openFolder(bookmark: string): FileSource {
   let top: FolderHandle | undefined;
+  let mayAsk = false;
   return handleSource(async () => {
     if (top) return top;
     const handle = await get<FolderHandle>(bookmark);
-    // After a restart the browser asks again, and only in answer to a tap.
-    const permission = await handle?.requestPermission().catch(() => 'prompt');
+    // After a restart the browser must ask again. The first call is the app's own check, which
+    // puts up no question; any later one comes from a tap.
+    const asking = mayAsk ? handle?.requestPermission() : handle?.queryPermission();
+    mayAsk = true;
+    const permission = await asking?.catch(() => 'prompt');
     if (!handle || permission !== 'granted') {
       throw new SourceUnreachable('The browser needs your permission again. Tap Rescan.', true);
     }

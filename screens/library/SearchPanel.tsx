@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Pressable, StyleSheet, TextInput, View } from 'react-native';
+import { Pressable, StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 import { Button, ButtonRow } from '../../controls/Button';
 import { Icon } from '../../controls/Icon';
 import { usePalette } from '../../controls/palette';
@@ -9,6 +9,7 @@ import { useRootNavigation } from '../routes';
 import { ScanBar } from '../sources/ScanBar';
 import { SORT_NAMES, SortMenu } from './SortMenu';
 
+const WIDTH_FOR_ICONS = 360;
 const PROMPT = 'Search title or artist';
 
 export function SearchPanel() {
@@ -16,6 +17,8 @@ export function SearchPanel() {
   const navigation = useRootNavigation();
   const { list } = useLibrary();
   const { text, by, descending } = useSongQuery();
+  const { width, fontScale } = useWindowDimensions();
+  const narrow = width < WIDTH_FOR_ICONS * fontScale;
   const [sorting, setSorting] = useState(false);
   return (
     <View style={styles.panel}>
@@ -46,10 +49,10 @@ export function SearchPanel() {
       </View>
       <ButtonRow>
         <Button
-          icon="sort"
+          icon={narrow ? undefined : 'sort'}
           text={SORT_NAMES[by]}
           label={`Sort by ${SORT_NAMES[by]}`}
-          style={styles.wide}
+          style={styles.sort}
           onPress={() => setSorting(true)}
         />
         <Button
@@ -59,7 +62,7 @@ export function SearchPanel() {
           onPress={() => list.ask({ descending: !descending })}
         />
         <Button
-          icon="plus"
+          icon={narrow ? undefined : 'plus'}
           text="Add sources"
           style={styles.wide}
           onPress={() => navigation.navigate('Sources')}
@@ -72,9 +75,10 @@ export function SearchPanel() {
 }
 
 const styles = StyleSheet.create({
-  panel: { paddingBottom: 4 },
+  panel: { paddingVertical: 4 },
   search: { flexDirection: 'row', alignItems: 'center', paddingLeft: 4, gap: 4 },
   input: { flex: 1, minWidth: 0, minHeight: 48, paddingHorizontal: 4 },
   clear: { width: 48, height: 48, alignItems: 'center', justifyContent: 'center' },
+  sort: { flexGrow: 1 },
   wide: { flexGrow: 1, flexShrink: 1 },
 });

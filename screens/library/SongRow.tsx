@@ -56,7 +56,7 @@ function Row({ song, notation, height, onOpen, onEdit }: Props) {
       </View>
       <View style={styles.line}>
         <Caption numberOfLines={1} style={styles.name}>
-          {song.artist}
+          {song.artist ?? (song.isSample && 'Sample song')}
         </Caption>
         <Caption kind="detail" tone="muted">
           {`${Math.round(song.bpm)} · ${keyName(parseKey(song.originalKey), notation)}`}

@@ -24,7 +24,7 @@ export async function openLibrary({ repository, notices, shares }: Parts) {
   const pacer = new Pacer();
   const workshop = { repository, pacer, reach: new Reach(repository.sources, shares, notices) };
   const scanner = new Scanner(workshop, notices);
-  const list = new SongList(repository);
+  const list = new SongList(repository.listing);
   const revision = new Observable(0);
 
   await notices.attempt('The sample songs could not be added', () => installSamples(repository));

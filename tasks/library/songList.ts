@@ -25,8 +25,8 @@ export class SongList {
   private place = 0;
   private latest = 0;
 
-  constructor(private readonly repository: Repository) {
-    this.search = new Search(repository.listing);
+  constructor(private readonly stored: Repository['listing']) {
+    this.search = new Search(stored);
   }
 
   ask(change: Partial<SongQuery>) {
@@ -61,7 +61,7 @@ export class SongList {
       if (!isWanted()) return;
       const place = this.place;
       const songs = await this.songsInReach(rows);
-      const hasOwnSongs = await this.repository.listing.hasOwnSongs();
+      const hasOwnSongs = await this.stored.hasOwnSongs();
       if (place !== this.place) await show(rows, match);
       else if (isWanted()) this.listing.set({ query, rows, songs, match, hasOwnSongs });
     };
@@ -78,7 +78,7 @@ export class SongList {
   private async songsInReach(rows: number[]) {
     const place = Math.min(this.place, rows.length);
     const near = rows.slice(Math.max(0, place - REACH), place + REACH);
-    const songs = await this.repository.listing.songsAt(near);
+    const songs = await this.stored.songsAt(near);
     // A song that has not changed stays the same object, so that its row is not drawn again.
     for (const [row, song] of songs) {
       const shown = this.listing.get()?.songs.get(row);
