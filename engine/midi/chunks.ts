@@ -1,6 +1,6 @@
 import { startsWith } from './bytes';
 import { checkEventCount } from './limits';
-import { mendTrack } from './mendTrack';
+import { mendTrack, type MendedTrack } from './mendTrack';
 
 const CHUNK_IDS = ['MThd', 'MTrk', 'XFIH', 'XFKM'] as const;
 type ChunkId = (typeof CHUNK_IDS)[number];
@@ -13,8 +13,7 @@ const MAX_WRAPPER_BYTES = 8192;
 
 export interface Chunk {
   id: ChunkId;
-  /** Whole events only, each in a form that `midi-file` accepts. */
-  body: Uint8Array;
+  runs: MendedTrack['runs'];
 }
 
 export interface Container {
@@ -46,7 +45,7 @@ export function findChunks(bytes: Uint8Array): Container {
     const following = findChunk(bytes, isLengthRight ? statedEnd : start);
     const track = mendTrack(bytes.subarray(start, following?.at), statedEnd - start);
     checkEventCount((eventCount += Math.max(track.eventCount, 1)));
-    chunks.push({ id: next.id, body: track.body });
+    chunks.push({ id: next.id, runs: track.runs });
     if (track.isDamaged) damagedTracks++;
     next = following;
   }

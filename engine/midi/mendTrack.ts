@@ -7,6 +7,7 @@ const META_LENGTHS: Record<number, number[] | undefined> = {
   0x00: [2],
   0x20: [1],
   0x21: [1],
+  0x2f: [0],
   0x51: [3],
   0x54: [5],
   0x58: [2, 4],
@@ -17,8 +18,12 @@ const MAX_TEXT_BYTES = 32_768;
 /** Data bytes of the system messages that belong on a cable but stray into files. */
 const SYSTEM_DATA_BYTES: Record<number, number | undefined> = { 0xf1: 1, 0xf2: 2, 0xf3: 1 };
 
+/** Events parsed this many bytes at a time are garbage before the collector has to move them. */
+const RUN_BYTES = 4096;
+
 export interface MendedTrack {
-  body: Uint8Array;
+  /** The track's whole events, in runs that `midi-file` can read one at a time. */
+  runs: Uint8Array[];
   eventCount: number;
   isDamaged: boolean;
 }
@@ -29,8 +34,10 @@ export interface MendedTrack {
  */
 export function mendTrack(bytes: Uint8Array, statedLength: number): MendedTrack {
   const size = bytes.length;
-  /** Pairs of offsets, each around an event that `midi-file` would reject. */
-  const rejected: number[] = [];
+  const runs: Uint8Array[] = [];
+  let runStart = 0;
+  /** Pairs of offsets in this run, each around an event that `midi-file` would reject. */
+  let rejected: number[] = [];
   let at = 0;
   let intactEnd = 0;
   let eventCount = 0;
@@ -58,15 +65,19 @@ export function mendTrack(bytes: Uint8Array, statedLength: number): MendedTrack 
       if (runningDataBytes === 0) break;
       at += runningDataBytes - 1;
     } else if (status < 0xf0) {
+      if (intactEnd - runStart > RUN_BYTES) {
+        runs.push(replaceRanges(bytes.subarray(runStart, intactEnd), rejected));
+        runStart = intactEnd;
+        rejected = [];
+      }
       runningDataBytes = status >= 0xc0 && status < 0xe0 ? 1 : 2;
       at += runningDataBytes;
     } else if (status === META) {
       const type = bytes[at++] ?? 0;
       hasEnded = type === END_OF_TRACK;
-      const length = hasEnded ? 0 : readQuantity();
-      if (hasEnded) isReadable = bytes[at] === 0 && ++at > 0;
-      else isReadable = META_LENGTHS[type]?.includes(length) ?? length <= MAX_TEXT_BYTES;
-      at += length;
+      const length = readQuantity();
+      isReadable = META_LENGTHS[type]?.includes(length) ?? length <= MAX_TEXT_BYTES;
+      if (!hasEnded) at += length;
     } else if (status === 0xf0 || status === 0xf7) {
       const length = readQuantity();
       at += length;
@@ -76,18 +87,15 @@ export function mendTrack(bytes: Uint8Array, statedLength: number): MendedTrack 
     }
 
     if (at > size) break;
-    if (!isReadable) rejected.push(eventStart, at);
+    if (!isReadable) rejected.push(eventStart - runStart, at - runStart);
     intactEnd = at;
     eventCount++;
     // A track with no end-of-track event, followed by something that is not a chunk.
     if (at === statedLength) hasEnded = true;
   }
 
-  return {
-    body: replaceRanges(bytes.subarray(0, intactEnd), rejected),
-    eventCount,
-    isDamaged: !hasEnded && statedLength > 0,
-  };
+  runs.push(replaceRanges(bytes.subarray(runStart, intactEnd), rejected));
+  return { runs, eventCount, isDamaged: !hasEnded && statedLength > 0 };
 }
 
 function replaceRanges(bytes: Uint8Array, ranges: number[]): Uint8Array {

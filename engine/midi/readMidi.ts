@@ -1,11 +1,11 @@
 import type { MidiHeader } from 'midi-file';
 import { barMap } from './bars';
-import { findChunks } from './chunks';
+import { findChunks, type Chunk } from './chunks';
 import { DrumTracker } from './drums';
 import { checkMidiSize } from './limits';
-import { parseChunk } from './parseChunk';
 import { playable } from './playable';
-import { byTick } from './search';
+import { runParser } from './runParser';
+import { byTick, joined } from './search';
 import { Survey } from './survey';
 import { metricalTempo, smpteTempo } from './tempo';
 import type { MidiSong, TempoMap, TimedEvent } from './types';
@@ -19,17 +19,16 @@ const MAX_TAIL_MS = 4000;
 export function readMidi(bytes: Uint8Array): MidiSong {
   checkMidiSize(bytes.length);
   const { header: headerBytes, chunks, damagedTracks } = findChunks(bytes);
-  const { header } = parseChunk(headerBytes, new Uint8Array());
-  const eventsOf = (body: Uint8Array) => parseChunk(headerBytes, body).tracks[0] ?? [];
-  const bodiesOf = (id: string) => chunks.flatMap(chunk => (chunk.id === id ? [chunk.body] : []));
-  const xfChunk = (id: string) => bodiesOf(id).flatMap(body => playable(eventsOf(body), 0));
+  const { header, parse } = runParser(headerBytes);
+  const chunksOf = (id: Chunk['id']) => chunks.filter(chunk => chunk.id === id);
+  const eventsOf = ({ runs }: Chunk, startTick = 0) => playable(joined(runs.map(parse)), startTick);
 
   const survey = new Survey();
-  const parts = bodiesOf('MTrk').map(body => {
+  const parts = chunksOf('MTrk').map(chunk => {
     // Format 2 holds separate pieces, which play one after another.
     const startTick = header.format === 2 ? survey.lastTick : 0;
-    survey.addTrack(eventsOf(body), startTick);
-    return { body, startTick };
+    survey.addTrack(chunk.runs, parse, startTick);
+    return { chunk, startTick };
   });
   survey.sort();
   const { annotations, notes, signatures, trackHasNotes } = survey;
@@ -41,15 +40,17 @@ export function readMidi(bytes: Uint8Array): MidiSong {
 
   const { ticksPerBeat, tempo } = timeBase(header, signatures);
   const endTick = endOf(survey, tempo);
+  const xfChunk = (id: Chunk['id']) => chunksOf(id).flatMap(chunk => eventsOf(chunk));
   let tracks: TimedEvent[][] | undefined;
   return {
     ticksPerBeat,
     // Only playback needs every event. Letting them go until then makes a scan much faster.
     get tracks() {
-      return (tracks ??= parts.map(({ body, startTick }) => playable(eventsOf(body), startTick)));
+      return (tracks ??= parts.map(({ chunk, startTick }) => eventsOf(chunk, startTick)));
     },
     trackHasNotes,
     annotations,
+    signatures,
     xfChunks: { information: xfChunk('XFIH'), karaoke: xfChunk('XFKM') },
     notes,
     drums: drumChannels(survey),

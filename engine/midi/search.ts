@@ -12,8 +12,16 @@ export function countUpTo<T>(items: readonly T[], limit: number, keyOf: (item: T
 
 /** The last item of a sorted list with a key of at most `limit`. */
 export function lastUpTo<T>(items: readonly T[], limit: number, keyOf: (item: T) => number) {
-  return items[countUpTo(items, limit, keyOf) - 1];
+  const count = countUpTo(items, limit, keyOf);
+  return count > 0 ? items[count - 1] : undefined;
 }
 
 export const tickOf = (item: { tick: number }) => item.tick;
 export const byTick = (a: { tick: number }, b: { tick: number }) => a.tick - b.tick;
+
+/** As `lists.flat()`, which engines run many times slower. */
+export function joined<T>(lists: readonly (readonly T[])[]): T[] {
+  const all: T[] = [];
+  for (const list of lists) for (let i = 0; i < list.length; i++) all.push(list[i]!);
+  return all;
+}

@@ -27,12 +27,30 @@ export class Survey {
   /** Channels that several tracks play on, whose notes are therefore out of order. */
   private readonly shared = new Set<number>();
   /** By channel and pitch. Shared by the tracks, as some files end a note in another track. */
-  private readonly sounding = new Array<Note | undefined>(CHANNELS * PITCHES);
+  private readonly sounding = new Array<Note | undefined>(CHANNELS * PITCHES).fill(undefined);
 
-  addTrack(events: MidiEvent[], startTick: number): void {
-    const { notes, setup, sounding } = this;
+  addTrack(runs: Uint8Array[], parse: (run: Uint8Array) => MidiEvent[], startTick: number): void {
     const annotations: TimedEvent[] = [];
-    const countsBefore = notes.map(channel => channel.length);
+    const countsBefore = this.notes.map(channel => channel.length);
+    const endTick = runs.reduce(
+      (tick, run) => this.addRun(parse(run), tick, annotations),
+      startTick,
+    );
+    this.recordChannels(countsBefore);
+    this.annotations.push(annotations);
+    this.lastTick = Math.max(this.lastTick, endTick);
+  }
+
+  /** Brings what the tracks gave into order of time, once all are added. */
+  sort(): void {
+    this.shared.forEach(channel => this.notes[channel]!.sort(byTick));
+    this.setup.sort(byTick);
+    this.signatures.sort(byTick);
+  }
+
+  /** Returns the tick that the run ends on. */
+  private addRun(events: MidiEvent[], startTick: number, annotations: TimedEvent[]): number {
+    const { notes, setup, sounding } = this;
     let tick = startTick;
     let lastHeard = 0;
     for (let i = 0, count = events.length; i < count; i++) {
@@ -65,20 +83,12 @@ export class Survey {
         annotations.push(annotation);
         if (type === 'lyrics') lastHeard = tick;
         else if (type === 'sysEx') setup.push(annotation);
-        else if (type === 'setTempo' || type === 'timeSignature') this.signatures.push(annotation);
+        else if (type === 'setTempo' || type === 'timeSignature' || type === 'keySignature')
+          this.signatures.push(annotation);
       }
     }
-    this.recordChannels(countsBefore);
-    this.annotations.push(annotations);
-    this.lastTick = Math.max(this.lastTick, tick);
     this.lastHeard = Math.max(this.lastHeard, lastHeard);
-  }
-
-  /** Brings what the tracks gave into order of time, once all are added. */
-  sort(): void {
-    this.shared.forEach(channel => this.notes[channel]!.sort(byTick));
-    this.setup.sort(byTick);
-    this.signatures.sort(byTick);
+    return tick;
   }
 
   private recordChannels(countsBefore: number[]): void {

@@ -30,6 +30,8 @@ export interface MidiSong {
   trackHasNotes: boolean[];
   /** Each track's meta events and SysEx, and its controller 31, which karaoke files time words by. */
   annotations: TimedEvent[][];
+  /** Tempos, time signatures and key signatures, in order of time. */
+  signatures: TimedEvent[];
   /** Yamaha's XFIH and XFKM chunks, which follow the tracks; empty when absent. */
   xfChunks: { information: TimedEvent[]; karaoke: TimedEvent[] };
   /** Sixteen lists, channel 1 first, each in order of onset. */

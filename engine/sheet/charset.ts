@@ -9,8 +9,8 @@ export type Decode = (raws: string[]) => string[];
 const NOT_ASCII = /[\x1b\x80-\xff]/;
 const NUL = /\0/g;
 /* eslint-enable no-control-regex */
-/** A song's worth of words. chardet is slow on a phone, and more would tell it nothing new. */
-const SAMPLE_BYTES = 2048;
+/** A few verses. chardet is slow on a phone, and more would tell it nothing new. */
+const SAMPLE_BYTES = 1024;
 
 /** Whether decoding would change nothing. */
 export const isPlain = (raw: string) => !NOT_ASCII.test(raw) && !raw.includes('\0');

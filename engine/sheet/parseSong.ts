@@ -1,3 +1,4 @@
+import { joined } from '../midi/search';
 import type { MidiSong } from '../midi/types';
 import { keyName } from '../music/keys';
 import { placeChords } from './chords/placeChords';
@@ -38,7 +39,7 @@ function readSheet(midi: MidiSong, fileName: string): ParsedSong {
   const hasChords = chordTracks.flat().some(track => track.marks.length > 0);
   const words = readWords(voices.flat(), { midi, names, hasChords });
   const typedChords = { marks: words.chords };
-  const chords = placeChords([...chordTracks.flat(), typedChords], words.lines.flat(), midi);
+  const chords = placeChords([...chordTracks.flat(), typedChords], joined(words.lines), midi);
 
   const hasLyrics = words.lines.length > 0;
   const format = DIALECTS.find(

@@ -1,7 +1,6 @@
 import type { MidiSong } from '../../midi/types';
 import { isNoChord } from '../../music/chords';
 import { keyOfSignature } from '../../music/keys';
-import { pitchClass } from '../../music/pitch';
 import { hasMinorThird } from '../../music/qualities';
 import type { Key } from '../../music/types';
 import { bestOf, sumOf } from '../stats';
@@ -43,8 +42,8 @@ export function findKey(midi: MidiSong, marks: ChordMark[]): Key {
 }
 
 /** Sequencers write C major by default, and file minor songs under their relative major. */
-function signedKeys({ annotations }: MidiSong): Key[] {
-  const signatures = annotations.flatMap(track => track.filter(e => e.type === 'keySignature'));
+function signedKeys(midi: MidiSong): Key[] {
+  const signatures = midi.signatures.filter(event => event.type === 'keySignature');
   const opening = bestOf(signatures, ({ tick, key, scale }) => (key || scale ? 0.5 : 0) - tick);
   if (!opening || Math.abs(opening.key) > 7 || opening.scale > 1) return [];
   if (opening.scale === 1) return [keyOfSignature(opening.key, true)];
@@ -82,5 +81,8 @@ function noteFit({ notes, drums, ticksPerBeat }: MidiSong): (key: Key) => number
 }
 
 function weigh(byPitch: number[], byDegree: number[], { tonic }: Key): number {
-  return sumOf(byPitch, (amount, pitch) => amount * byDegree[pitchClass(pitch - tonic)]!);
+  let sum = 0;
+  for (let degree = 0; degree < 12; degree++)
+    sum += byPitch[(tonic + degree) % 12]! * byDegree[degree]!;
+  return sum;
 }

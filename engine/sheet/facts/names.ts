@@ -20,6 +20,7 @@ const CREDIT_TAIL = /\s*[-(,;]\s*\(?(kar|seq|s[iy]nch?ro|midi|transcribed|compos
 const EXTENSION = /\.(midi?|kar|rmi)$/i;
 
 function clean(name = ''): string {
+  if (name === '') return name;
   return (
     name
       // eslint-disable-next-line no-control-regex -- names are padded with all kinds of bytes

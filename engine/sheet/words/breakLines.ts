@@ -7,14 +7,16 @@ const MAX_MARKED_WIDTH = 56;
 const IDEAL_WIDTH = 30;
 const MAX_WIDTH = 46;
 
-/** Breaks a line that is too long at its long rests, and then at its best word ends. */
-export function breakIfLong(line: TimedText, midi: MidiSong): TimedText[] {
-  const scale = isUnspaced(line.text) ? 2 : 1;
-  const isLong = ({ text }: TimedText) => text.length * scale > MAX_MARKED_WIDTH;
-  if (!isLong(line)) return [line];
-  return breakAtRests(line, midi).flatMap(part =>
-    isLong(part) ? cutAt(part, bestBreaks(part, scale, midi.ticksPerBeat)) : part,
-  );
+/** Characters of the unspaced scripts are twice as wide. */
+const scaleOf = ({ text }: TimedText) => (isUnspaced(text) ? 2 : 1);
+const isLong = (line: TimedText) => line.text.length * scaleOf(line) > MAX_MARKED_WIDTH;
+
+/** Breaks the lines that are too long at their long rests, and then at their best word ends. */
+export function breakLongLines(lines: TimedText[], midi: MidiSong): TimedText[] {
+  if (!lines.some(isLong)) return lines;
+  return lines
+    .flatMap(line => (isLong(line) ? breakAtRests(line, midi) : line))
+    .flatMap(line => (isLong(line) ? cutAt(line, bestBreaks(line, midi.ticksPerBeat)) : line));
 }
 
 /** Breaks a line at each rest of two bars, where an instrumental line may have to stand. */
@@ -56,7 +58,8 @@ function breathAt(line: TimedText, at: number, beat: number): number {
 }
 
 /** The breaks that best trade lines of a good width against good places to breathe. */
-function bestBreaks(line: TimedText, scale: number, beat: number): number[] {
+function bestBreaks(line: TimedText, beat: number): number[] {
+  const scale = scaleOf(line);
   const places = [0, ...wordStarts(line), line.text.length];
   const costs = [0];
   const previous = [0];

@@ -37,7 +37,7 @@ function areDirections(voice: Voice, ticksPerBeat: number): boolean {
 
 /** Some files hold every event twice, and scores stack numbered verses on the same notes. */
 function withoutStacking(voice: Voice): Voice {
-  const sharesTick = (i: number) => voice[i]!.tick === voice[i - 1]?.tick;
+  const sharesTick = (i: number) => i > 0 && voice[i]!.tick === voice[i - 1]!.tick;
   const isRepeat = (i: number) => sharesTick(i) && voice[i]!.text === voice[i - 1]!.text;
   if (shareOf(voice, (_, i) => isRepeat(i)) > 0.4) return voice.filter((_, i) => !isRepeat(i));
 

@@ -1,6 +1,6 @@
 import type { MidiSong } from '../../midi/types';
 import type { Names } from '../dialects/types';
-import { lettersOf } from './letters';
+import { isSameWording } from './letters';
 import { isOnNotes, type Melody } from './melody';
 import { isCredit, isFiller, isIntroCaption, isNotice, isSignOff } from './notSung';
 import { firstTick, lastTick, type TimedText } from './timedText';
@@ -100,7 +100,6 @@ function beatsBetween(a: TimedText, b: TimedText, { midi }: Song): number {
 function placed(lines: TimedText[], at: number, song: Song): Placed {
   const { midi, melody } = song;
   const line = lines[at]!;
-  const letters = lettersOf(line.text);
   const near = lines.slice(at, at + MAX_UNMARKED_LINES + 1);
   const isSetApart = near
     .slice(1)
@@ -115,7 +114,7 @@ function placed(lines: TimedText[], at: number, song: Song): Placed {
     isOutside: isEarly || isSetApart || melody !== null,
     isSetApart,
     get recurs() {
-      return lines.some(other => other !== line && lettersOf(other.text) === letters);
+      return lines.some(other => other !== line && isSameWording(other.text, line.text));
     },
   };
 }

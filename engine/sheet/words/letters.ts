@@ -17,3 +17,8 @@ export const isUnspaced = (text: string) => ANY_UNSPACED.test(text);
 /** A text's letters alone, in lower case, for comparing two spellings of it. */
 export const lettersOf = (text: string) => text.replace(NOT_LETTERS, '').toLowerCase();
 export const wordCount = (text: string) => text.match(/\S+/g)?.length ?? 0;
+
+/** The same words, whatever the capitals and a little punctuation. */
+export function isSameWording(a: string, b: string): boolean {
+  return Math.abs(a.length - b.length) <= 4 && lettersOf(a) === lettersOf(b);
+}

@@ -33,7 +33,8 @@ function onsetsOf(notes: Note[], slack: number): number[] {
 export function partsOf(midi: MidiSong, syllableCount: number): Melody[] {
   const slack = midi.ticksPerBeat / 8;
   return midi.notes.flatMap((notes, index) => {
-    if (midi.drums[index] || notes.length < syllableCount / 3 || notes.length === 0) return [];
+    const notesPerSyllable = notes.length / syllableCount;
+    if (midi.drums[index] || !(notesPerSyllable > 1 / 3 && notesPerSyllable < 5)) return [];
     return { channel: index + 1, onsets: onsetsOf(notes, slack), entry: notes[0]!.tick, slack };
   });
 }

@@ -1,7 +1,7 @@
 import type { MidiSong } from '../../midi/types';
 import type { Names, Voice } from '../dialects/types';
 import type { ChordMark, Syllable } from '../types';
-import { breakAtRests, breakIfLong } from './breakLines';
+import { breakAtRests, breakLongLines } from './breakLines';
 import { chooseVoice } from './choose';
 import { withoutCredits } from './credits';
 import { liftChords } from './inlineChords';
@@ -32,20 +32,20 @@ interface Song {
 export function readWords(voices: Voice[], { midi, names, hasChords }: Song): Words {
   const voice = mendSpacing(chooseVoice(voices, midi.ticksPerBeat));
   const { words, chords } = liftChords(joinPieces(voice));
-  const shown = splitLines(tidy(words)).flatMap(line => breakIfLong(line, midi));
+  const shown = breakLongLines(splitLines(tidy(words)), midi);
 
   const byLine = isTimedByLine(shown);
   const followed = byLine ? null : findMelody(shown, midi);
   const { card, sung } = withoutCredits(shown, { midi, melody: followed, names });
   const { lines, melody } = byLine ? timeWholeLines(sung, midi) : { lines: sung, melody: followed };
+  const fitted = byLine ? breakLongLines(lines, midi) : lines;
+  const parted =
+    hasChords || chords.length > 0 ? fitted.flatMap(line => breakAtRests(line, midi)) : fitted;
 
   return {
-    lines: lines
-      .flatMap(line => breakIfLong(line, midi))
-      .flatMap(line => (hasChords || chords.length > 0 ? breakAtRests(line, midi) : line))
-      .map(line =>
-        COMBINING_MARK.test(line.text) ? toSyllables(line).map(composed) : toSyllables(line),
-      ),
+    lines: parted.map(line =>
+      COMBINING_MARK.test(line.text) ? toSyllables(line).map(composed) : toSyllables(line),
+    ),
     channel: melody?.channel ?? null,
     chords,
     names: namesOnCard(card),

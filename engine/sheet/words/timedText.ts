@@ -24,8 +24,7 @@ export function replace(
   pattern: RegExp,
   replacement: string | ((match: RegExpMatchArray, tick: number) => string),
 ): TimedText {
-  const matches = [...timed.text.matchAll(pattern)];
-  if (matches.length === 0) return timed;
+  if (timed.text.search(pattern) < 0) return timed;
   const parts: string[] = [];
   const ticks: number[] = [];
   let from = 0;
@@ -33,7 +32,7 @@ export function replace(
     parts.push(timed.text.slice(from, end));
     for (let i = from; i < end; i++) ticks.push(timed.ticks[i]!);
   };
-  for (const match of matches) {
+  for (const match of timed.text.matchAll(pattern)) {
     keepUpTo(match.index);
     const tick = timed.ticks[match.index]!;
     const text = typeof replacement === 'string' ? replacement : replacement(match, tick);
@@ -51,9 +50,10 @@ export function trim(timed: TimedText): TimedText {
 }
 
 export function splitLines(timed: TimedText): TimedText[] {
-  return [...timed.text.matchAll(/[^\n]+/g)]
-    .map(match => trim(slice(timed, match.index, match.index + match[0].length)))
-    .filter(line => line.text !== '');
+  return Array.from(timed.text.matchAll(/\S(?:[^\n]*\S)?/g), ({ 0: text, index }) => ({
+    text,
+    ticks: timed.ticks.slice(index, index + text.length),
+  }));
 }
 
 export const firstTick = (line: TimedText) => line.ticks[0]!;

@@ -12,9 +12,10 @@ export const isProperName = (line: string) =>
 
 /** Whether a line gives this name. Either may hold two names, as in "Title (Artist)". */
 export function isNameIn(line: string, name: string | null | undefined): boolean {
+  if (!name) return false;
   const partsOf = (text: string) => [text, ...text.split(/ - |[(:/]/)].map(lettersOf);
   const shown = partsOf(line);
-  return !!name && partsOf(name).some(part => part.length >= 3 && shown.includes(part));
+  return partsOf(name).some(part => part.length >= 3 && shown.includes(part));
 }
 
 /** Reads a card that opens with the title in quotes, with the artist beside it or below it. */
