@@ -149,6 +149,12 @@ describe('the licence list', () => {
     expect(find('SMBClient').text).not.toContain('<year>');
   });
 
+  test('names the licence of a package that declares it the old way', () => {
+    expect(licenceList(['node_modules/base-64/base64.js'], [])).toContainEqual(
+      expect.objectContaining({ name: expect.stringMatching(/^base-64 /), licence: 'MIT' }),
+    );
+  });
+
   test('is out of date once a library comes or goes', () => {
     expect(licenceProblems(withFuse, withFuse)).toEqual([]);
     expect(licenceProblems(withFuse, without)).toEqual([expect.stringContaining('fuse.js')]);

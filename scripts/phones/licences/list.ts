@@ -45,16 +45,22 @@ function ofPackage(folder: string): Licence {
   const manifest: {
     name: string;
     version: string;
-    license: string;
+    license?: string;
+    /** How older packages say it. */
+    licenses?: { type: string }[];
     author?: string | { name: string };
   } = JSON.parse(read(`${folder}/package.json`));
-  const { name, version, license, author = `the authors of ${name}` } = manifest;
+  const { name, version, author = `the authors of ${name}` } = manifest;
+  const licence = manifest.license ?? manifest.licenses?.[0]?.type;
+  if (!licence) {
+    throw new Error(`${name} ships in the app but names no licence.`);
+  }
   const file = readdirSync(folder)
     .sort()
     .find(entry => /^licen[cs]e/i.test(entry));
   const holder = typeof author === 'string' ? author.replace(/\s*[<(].*/, '') : author.name;
-  const text = file ? read(`${folder}/${file}`) : standardText(license, holder);
-  return { name: `${name} ${version}`, licence: license, text };
+  const text = file ? read(`${folder}/${file}`) : standardText(licence, holder);
+  return { name: `${name} ${version}`, licence, text };
 }
 
 /** The licences of what ships: the assets first, then all libraries by name. */
