@@ -5,7 +5,7 @@ import { Button } from '../controls/Button';
 import { EmptyState } from '../controls/EmptyState';
 import { FaultBarrier } from '../controls/FaultBarrier';
 import { Page } from '../controls/Page';
-import { useCurrentSong, usePlayerView } from '../state/gig/GigContext';
+import { useCurrent, useHasSong, usePlayerView } from '../state/gig/GigContext';
 import { MixerDrawer } from './mixer/MixerDrawer';
 import { ControlBar } from './player/ControlBar';
 import { DamageWarning } from './player/DamageWarning';
@@ -15,31 +15,33 @@ import { useRootNavigation } from './routes';
 
 /** The Player tab, and the same player pushed over a list. Only the one in front is drawn. */
 export function PlayerScreen({ route }: { route: { name: string } }) {
-  return useIsFocused() && <Player pushed={route.name === 'PushedPlayer'} />;
+  const hasSong = useHasSong();
+  if (!useIsFocused()) return null;
+  return hasSong ? <Player pushed={route.name === 'PushedPlayer'} /> : <NoSong />;
+}
+
+function NoSong() {
+  const navigation = useRootNavigation();
+  return (
+    <Page title="Player">
+      <EmptyState text="No song is loaded. Choose one in the Library or a set list.">
+        <Button
+          text="Open the Library"
+          onPress={() => navigation.navigate('Tabs', { screen: 'Library' })}
+        />
+      </EmptyState>
+    </Page>
+  );
 }
 
 function Player({ pushed }: { pushed: boolean }) {
   const navigation = useRootNavigation();
-  const current = useCurrentSong();
+  const serial = useCurrent(current => current.serial);
   const view = usePlayerView();
   const [isMixing, setMixing] = useState(false);
 
-  if (!current) {
-    return (
-      <Page title="Player" pushed={pushed}>
-        <EmptyState text="No song is loaded. Choose one in the Library or a set list.">
-          <Button
-            text="Open the Library"
-            onPress={() => navigation.navigate('Tabs', { screen: 'Library' })}
-          />
-        </EmptyState>
-      </Page>
-    );
-  }
-
   const bar = (
     <ControlBar
-      current={current}
       isMixing={isMixing}
       onMixing={setMixing}
       onBack={pushed ? navigation.goBack : undefined}
@@ -47,17 +49,17 @@ function Player({ pushed }: { pushed: boolean }) {
   );
   return (
     <Page pushed={pushed} panel={bar}>
-      <DamageWarning text={current.song.warning} />
+      <DamageWarning />
       <View testID="song-view" style={styles.fill}>
-        <FaultBarrier key={`${current.serial} ${isMixing ? 'mixer' : view}`} name="This view">
+        <FaultBarrier key={`${serial} ${isMixing ? 'mixer' : view}`} name="This view">
           {isMixing ? (
-            <MixerDrawer current={current} onClose={() => setMixing(false)} />
+            <MixerDrawer onClose={() => setMixing(false)} />
           ) : (
-            <SongView current={current} view={view} onOpenMixer={() => setMixing(true)} />
+            <SongView view={view} onOpenMixer={() => setMixing(true)} />
           )}
         </FaultBarrier>
       </View>
-      {!isMixing && <EntryFooter current={current} />}
+      {!isMixing && <EntryFooter />}
     </Page>
   );
 }

@@ -10,6 +10,8 @@ import type { Notices } from './notices';
 import { Observable, type Observed } from './observable';
 
 const TRIAL_SHARE = 0.6;
+/** Time for the sheet to be drawn before the song's samples are read. */
+const WARM_UP_AFTER_MS = 200;
 
 export interface Track {
   midi: MidiSong;
@@ -42,8 +44,7 @@ export class Player {
   private performance: Performance | null = null;
   /** Stands for the latest Play, so that a Stop or a new song can call it off while it gets ready. */
   private starting: object | null = null;
-  /** The samples of the loaded song, on their way or in memory. */
-  private samples = Promise.resolve();
+  private warmUp?: ReturnType<typeof setTimeout>;
 
   constructor(private readonly needs: Needs) {
     const { audio, unlocked, port, isPlaying } = needs;
@@ -63,7 +64,6 @@ export class Player {
     this.trialEnded.set(false);
     this.applyTrial();
     this.apply(performance, melodyChannel);
-    this.readSamples();
     this.showing.set({ lines: track.lines, clock: this.clockOf(track.midi, sequencer) });
   }
 
@@ -72,6 +72,9 @@ export class Player {
     this.performance = performance;
     this.loaded?.sequencer.apply(performance, melodyChannel);
     if (tempoChanged) this.jumped();
+    clearTimeout(this.warmUp);
+    // Play reads them again after a failure, and reports it then.
+    this.warmUp = setTimeout(() => this.readSamples().catch(() => {}), WARM_UP_AFTER_MS);
   }
 
   async play() {
@@ -80,7 +83,7 @@ export class Player {
     const starting = (this.starting = {});
     needs.isPlaying.set(true);
     const ready = await needs.notices.attempt('The song could not be started', () =>
-      Promise.all([needs.audio.start(), this.samples.catch(() => this.readSamples())]),
+      Promise.all([needs.audio.start(), this.readSamples()]),
     );
     if (this.starting !== starting) return;
     if (ready) loaded.sequencer.play();
@@ -117,12 +120,9 @@ export class Player {
     this.loaded?.sequencer.setLimit(this.limitMs);
   }
 
-  private readSamples() {
-    const { track, synth } = this.loaded!;
-    this.samples = synth.prepare(track.midi, this.performance!.keyOffset);
-    // Play tries again after a failure, and reports it then.
-    this.samples.catch(() => {});
-    return this.samples;
+  private async readSamples() {
+    const { loaded, performance } = this;
+    if (loaded && performance) await loaded.synth.prepare(loaded.track.midi, performance.keyOffset);
   }
 
   private followPort() {

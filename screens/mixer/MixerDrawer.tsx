@@ -4,22 +4,27 @@ import { Caption } from '../../controls/Caption';
 import { usePalette } from '../../controls/palette';
 import { TextField } from '../../controls/TextField';
 import { fileChannels } from '../../engine/playback/fileChannels';
-import { useGig, type CurrentSong } from '../../state/gig/GigContext';
+import { useCurrent, useGig } from '../../state/gig/GigContext';
 import { MAX_NOTE_LENGTH } from '../../state/setLists';
 import { ChannelStrip } from './ChannelStrip';
 
-export function MixerDrawer({ current, onClose }: { current: CurrentSong; onClose(): void }) {
+export function MixerDrawer({ onClose }: { onClose(): void }) {
   const gig = useGig();
   const palette = usePalette();
-  const { song, midi, settings, canSave, isUnsaved } = current;
+  const song = useCurrent(current => current.song);
+  const midi = useCurrent(current => current.midi);
+  const canSave = useCurrent(current => current.canSave);
+  const isUnsaved = useCurrent(current => current.isUnsaved);
+  const note = useCurrent(current => current.settings.note);
+  const mixer = useCurrent(current => current.settings.mixer);
 
   const heading = canSave ? (
     <TextField
       label="Note"
-      value={settings.note}
+      value={note}
       maxLength={MAX_NOTE_LENGTH}
       multiline
-      onChangeText={note => gig.control({ type: 'setNote', note })}
+      onChangeText={text => gig.control({ type: 'setNote', note: text })}
     />
   ) : (
     <Caption kind="detail" tone="muted" style={styles.hint}>
@@ -39,7 +44,7 @@ export function MixerDrawer({ current, onClose }: { current: CurrentSong; onClos
         renderItem={({ item }) => (
           <ChannelStrip
             file={item}
-            mix={settings.mixer.find(mix => mix.channel === item.channel)}
+            mix={mixer.find(mix => mix.channel === item.channel)}
             isMelody={item.channel === song.melodyChannel}
             followsWords={item.channel === song.wordsChannel}
           />

@@ -4,12 +4,13 @@ import { usePalette } from '../../controls/palette';
 import { Stepper } from '../../controls/Stepper';
 import { MAX_FONT_SCALE, TYPE_SCALE } from '../../controls/typeScale';
 import { shownBpm } from '../../state/gig/controlsReducer';
-import { useGig } from '../../state/gig/GigContext';
+import { useCurrent, useGig } from '../../state/gig/GigContext';
 import { barButton } from './barButton';
 
-export function BpmControl({ bpm }: { bpm: number }) {
+export function BpmControl() {
   const gig = useGig();
   const palette = usePalette();
+  const bpm = useCurrent(current => current.settings.bpm);
   const [typed, setTyped] = useState<string | null>(null);
 
   function takeTyped() {

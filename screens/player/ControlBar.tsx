@@ -1,7 +1,7 @@
 import { createElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, ButtonRow } from '../../controls/Button';
-import { useGig, type CurrentSong } from '../../state/gig/GigContext';
+import { useCurrent, useGig } from '../../state/gig/GigContext';
 import { AudienceToggle } from '../audience/AudienceToggle';
 import { useArrangement } from './arrangement';
 import { barButton } from './barButton';
@@ -12,15 +12,16 @@ import { Transport } from './Transport';
 import { ViewSwitcher } from './ViewSwitcher';
 
 interface Props {
-  current: CurrentSong;
   isMixing: boolean;
   onMixing(isMixing: boolean): void;
   onBack?(): void;
 }
 
 /** The Player's controls, in as few rows as the screen allows. */
-export function ControlBar({ current, isMixing, onMixing, onBack }: Props) {
+export function ControlBar({ isMixing, onMixing, onBack }: Props) {
   const gig = useGig();
+  const serial = useCurrent(current => current.serial);
+  const melodyMuted = useCurrent(current => current.settings.melodyMuted);
   const arrangement = useArrangement();
   const [isUnfolded, setUnfolded] = useState(false);
   const grow = arrangement.startsWith('threeRows') ? 1 : 0;
@@ -28,16 +29,16 @@ export function ControlBar({ current, isMixing, onMixing, onBack }: Props) {
   const heading = (
     <>
       {onBack && <Button icon="arrow-left" label="Back" style={barButton} onPress={onBack} />}
-      <SongHeading current={current} />
+      <SongHeading />
     </>
   );
-  const transport = <Transport current={current} grow={grow} />;
+  const transport = <Transport grow={grow} />;
   const melody = (
     <Button
       text="MLD"
       label="Mute the melody"
       tone="danger"
-      on={current.settings.melodyMuted}
+      on={melodyMuted}
       grow={1.2 * grow}
       style={[barButton, styles.melody]}
       onPress={() => gig.control({ type: 'toggleMelody' })}
@@ -56,8 +57,8 @@ export function ControlBar({ current, isMixing, onMixing, onBack }: Props) {
       <AudienceToggle grow={grow} style={barButton} />
     </>
   );
-  const key = <KeyControl current={current} />;
-  const bpm = <BpmControl key={current.serial} bpm={current.settings.bpm} />;
+  const key = <KeyControl />;
+  const bpm = <BpmControl key={serial} />;
   const views = <ViewSwitcher onSwitch={() => onMixing(false)} />;
   const fold = (
     <Button

@@ -1,18 +1,21 @@
 import { StyleSheet, View } from 'react-native';
 import { Caption } from '../../controls/Caption';
 import { usePalette } from '../../controls/palette';
-import type { CurrentSong } from '../../state/gig/GigContext';
+import { useCurrent } from '../../state/gig/GigContext';
 import { useIsPlaying } from '../../state/player';
 
 /** The entry's note and the next title. A long note gives way to the sheet once the song plays. */
-export function EntryFooter({ current: { entry, settings, next } }: { current: CurrentSong }) {
+export function EntryFooter() {
   const palette = usePalette();
   const isPlaying = useIsPlaying();
+  const entry = useCurrent(current => current.entry);
+  const next = useCurrent(current => current.next);
+  const note = useCurrent(current => current.settings.note);
   if (!entry) return null;
   return (
     <View style={[styles.footer, { borderColor: palette.surface }]}>
       <Caption kind="detail" numberOfLines={isPlaying ? 1 : 4} style={styles.note}>
-        {settings.note}
+        {note}
       </Caption>
       <Caption kind="detail" tone="muted" numberOfLines={1} style={styles.next}>
         {next ? `Next: ${next.title}` : 'Last song'}

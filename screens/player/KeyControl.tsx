@@ -1,16 +1,17 @@
 import { Caption } from '../../controls/Caption';
 import { Stepper } from '../../controls/Stepper';
 import { keyName, parseKey, transposeKey } from '../../engine/music/keys';
-import { useGig, type CurrentSong } from '../../state/gig/GigContext';
+import { useCurrent, useGig } from '../../state/gig/GigContext';
 import { useSettings } from '../../state/settings';
 import { signed } from '../signed';
 import { barButton } from './barButton';
 
-export function KeyControl({ current }: { current: CurrentSong }) {
+export function KeyControl() {
   const gig = useGig();
   const { notation } = useSettings();
-  const { keyOffset } = current.settings;
-  const key = transposeKey(parseKey(current.song.originalKey), keyOffset);
+  const keyOffset = useCurrent(current => current.settings.keyOffset);
+  const originalKey = useCurrent(current => current.song.originalKey);
+  const key = transposeKey(parseKey(originalKey), keyOffset);
   return (
     <Stepper
       name="Key"

@@ -3,18 +3,21 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { Caption } from '../../controls/Caption';
 import { Icon } from '../../controls/Icon';
 import { Slider } from '../../controls/Slider';
-import { useGig, type CurrentSong } from '../../state/gig/GigContext';
+import { useCurrent, useGig } from '../../state/gig/GigContext';
 import { usePosition } from '../../state/player';
 
 const clockTime = (seconds: number) =>
   `${Math.floor(seconds / 60)}:${String(Math.floor(seconds % 60)).padStart(2, '0')}`;
 
 /** The title, the mark of unsaved edits, and the position, which is also the seek bar. */
-export function SongHeading({ current }: { current: CurrentSong }) {
+export function SongHeading() {
   const gig = useGig();
-  const { song, midi, settings, isUnsaved } = current;
+  const title = useCurrent(current => current.song.title);
+  const midi = useCurrent(current => current.midi);
+  const bpm = useCurrent(current => current.settings.bpm);
+  const isUnsaved = useCurrent(current => current.isUnsaved);
   // Times are what a watch would show at the chosen tempo.
-  const rate = settings.bpm / midi.tempo.firstBpm;
+  const rate = bpm / midi.tempo.firstBpm;
   const length = midi.durationMs / 1000 / rate;
   const { seconds, seek } = usePosition(rate);
   const [dragged, setDragged] = useState<number | null>(null);
@@ -23,7 +26,7 @@ export function SongHeading({ current }: { current: CurrentSong }) {
     <View style={styles.heading}>
       <View style={styles.line}>
         <Caption kind="button" role="heading" numberOfLines={1} style={styles.title}>
-          {song.title}
+          {title}
         </Caption>
         {isUnsaved && (
           <Pressable

@@ -1,22 +1,24 @@
 import { Button } from '../../controls/Button';
 import { EmptyState } from '../../controls/EmptyState';
-import { useGig, type CurrentSong, type PlayerView } from '../../state/gig/GigContext';
+import { useCurrent, useGig, type PlayerView } from '../../state/gig/GigContext';
 import { useSheetClock } from '../../state/player';
 import { MelodyView } from '../melody/MelodyView';
 import { ChordSheet } from '../sheet/ChordSheet';
 
 interface Props {
-  current: CurrentSong;
   view: PlayerView;
   onOpenMixer(): void;
 }
 
-export function SongView({ current, view, onOpenMixer }: Props) {
+export function SongView({ view, onOpenMixer }: Props) {
   const gig = useGig();
   const clock = useSheetClock();
-  const { song, midi, lines, settings } = current;
+  const song = useCurrent(current => current.song);
+  const midi = useCurrent(current => current.midi);
+  const lines = useCurrent(current => current.lines);
+  const keyOffset = useCurrent(current => current.settings.keyOffset);
   if (!clock) return null;
-  const shared = { clock, originalKey: song.originalKey, keyOffset: settings.keyOffset };
+  const shared = { clock, originalKey: song.originalKey, keyOffset };
 
   if (view === 'sheet') {
     if (lines.length > 0) return <ChordSheet lines={lines} bars={midi.bars} {...shared} />;

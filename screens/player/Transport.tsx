@@ -1,18 +1,20 @@
 import { Button } from '../../controls/Button';
-import { useGig, type CurrentSong } from '../../state/gig/GigContext';
+import { useCurrent, useGig } from '../../state/gig/GigContext';
 import { useIsPlaying } from '../../state/player';
 import { barButton } from './barButton';
 
-export function Transport({ current, grow }: { current: CurrentSong; grow: number }) {
+export function Transport({ grow }: { grow: number }) {
   const gig = useGig();
   const isPlaying = useIsPlaying();
+  const hasPrevious = useCurrent(current => current.previous !== null);
+  const hasNext = useCurrent(current => current.next !== null);
   return (
     <>
       <Button
         icon="skip-previous"
         label="Previous"
         // While stopped, it also goes to the top of the song.
-        disabled={isPlaying && !current.previous}
+        disabled={isPlaying && !hasPrevious}
         grow={grow}
         style={barButton}
         onPress={gig.prev}
@@ -28,7 +30,7 @@ export function Transport({ current, grow }: { current: CurrentSong; grow: numbe
       <Button
         icon="skip-next"
         label="Next"
-        disabled={!current.next}
+        disabled={!hasNext}
         grow={grow}
         style={barButton}
         onPress={gig.next}

@@ -1,8 +1,22 @@
-import { createContext, useContext, useEffect, useMemo, type ReactNode } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useMemo,
+  useSyncExternalStore,
+  type ReactNode,
+} from 'react';
 import { useServices } from '../services';
 import { useObserved } from '../useObserved';
 import { Gig } from './gig';
-import { hasUnsavedEdits, listedEntry, neighbourOf, settingsOf } from './gigReducer';
+import {
+  hasUnsavedEdits,
+  listedEntry,
+  neighbourOf,
+  settingsOf,
+  type GigState,
+  type Loaded,
+} from './gigReducer';
 
 export type { PlayerView } from './gig';
 
@@ -24,20 +38,28 @@ export function useGig(): Gig {
 
 export const usePlayerView = () => useObserved(useGig().view);
 
-/** The loaded song as the Player shows it; null while there is none. */
-export function useCurrentSong() {
-  const state = useObserved(useGig().state);
-  const { loaded } = state;
-  return (
-    loaded && {
-      ...loaded,
-      settings: settingsOf(state, loaded),
-      canSave: listedEntry(state) !== null,
-      isUnsaved: hasUnsavedEdits(state),
-      previous: neighbourOf(state, -1),
-      next: neighbourOf(state, 1),
-    }
-  );
+function currentSongOf(state: GigState, loaded: Loaded) {
+  return {
+    ...loaded,
+    settings: settingsOf(state, loaded),
+    canSave: listedEntry(state) !== null,
+    isUnsaved: hasUnsavedEdits(state),
+    previous: neighbourOf(state, -1),
+    next: neighbourOf(state, 1),
+  };
 }
 
-export type CurrentSong = NonNullable<ReturnType<typeof useCurrentSong>>;
+type CurrentSong = ReturnType<typeof currentSongOf>;
+
+export function useHasSong() {
+  const { state } = useGig();
+  return useSyncExternalStore(state.subscribe, () => state.get().loaded !== null);
+}
+
+/** One thing about the loaded song, so that KEY draws no other control again. There must be a song. */
+export function useCurrent<Value>(select: (current: CurrentSong) => Value): Value {
+  const { state } = useGig();
+  return useSyncExternalStore(state.subscribe, () =>
+    select(currentSongOf(state.get(), state.get().loaded!)),
+  );
+}
