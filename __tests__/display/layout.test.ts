@@ -95,7 +95,26 @@ describe('wrapping', () => {
 
   test('carries chords that overflow a row on to the next', () => {
     const line = sung('oh', { 0: 'Am', 100: 'G', 200: 'Dm7', 300: 'E' });
-    expect(rowsOf([line], large)).toEqual(['[Am G]oh', '[Dm7 E]']);
+    expect(rowsOf([line], { ...large, chordSize: 56 })).toEqual(['[Am G]oh', '[Dm7 E]']);
+  });
+
+  test('is the same in every key', () => {
+    const song = [
+      sung('I |am |a |long |way |from |home', {
+        0: 'C',
+        480: 'F/A',
+        960: 'G7',
+        2880: 'Am',
+        3000: 'E',
+      }),
+    ];
+    const wordsIn = keyOffset =>
+      rowsOf(song, { keyOffset, notation: 'italian', chordSize: 30 }).map(row =>
+        row.replace(/\[.*?\]/g, ''),
+      );
+    expect(wordsIn(0).length).toBeGreaterThan(1);
+    for (let keyOffset = 1; keyOffset < 12; keyOffset++)
+      expect(wordsIn(keyOffset)).toEqual(wordsIn(0));
   });
 
   test('shrinks only a name that is wider than the screen', () => {

@@ -2,7 +2,6 @@ import fc from 'fast-check';
 import { chordName, chordOf } from '../../engine/music/chords';
 import { parseKey } from '../../engine/music/keys';
 import { attachChords } from '../../engine/sheet/attach';
-import { labelsOf } from '../../engine/sheet/display/rowFacts';
 import { followOffset } from '../../engine/sheet/display/scroll';
 import { lyricEms } from '../../engine/sheet/display/textWidth';
 import { BAR } from '../support/midiBuilder';
@@ -65,6 +64,7 @@ function forEverySheet(check) {
 
 const letters = parts => parts.map(part => part.text.replace(/\s/g, '')).join('');
 const runsOf = segment => [...segment.runs, ...segment.tail];
+const labelsOf = row => (row.segments ?? row.cells).flatMap(each => each.labels);
 const segmentsOf = rows => rows.flatMap(row => row.segments ?? []);
 
 test('every letter and every chord is shown once, in order', () => {

@@ -1,9 +1,11 @@
 import { barMap } from '../../engine/midi/bars';
 import { chordOf } from '../../engine/music/chords';
 import { parseKey } from '../../engine/music/keys';
+import { cellsOf } from '../../engine/sheet/display/barRows';
 import { layOut } from '../../engine/sheet/display/layout';
 import { metricsOf } from '../../engine/sheet/display/metrics';
 import { phrasesOf } from '../../engine/sheet/display/phrases';
+import { segmentsOf } from '../../engine/sheet/display/segments';
 import { BAR, BEAT } from '../support/midiBuilder';
 
 export const BARS = barMap([], BEAT);
@@ -31,8 +33,13 @@ export function played(chords, startTick = 0, endTick = startTick + 4 * BAR) {
 export function sheetOf(lines, options = {}) {
   const { width = 390, key = 'C', keyOffset = 0, notation = 'intl' } = options;
   const metrics = metricsOf({ lyricSize: 26, chordSize: 22, ...options });
-  const naming = { originalKey: parseKey(key), keyOffset, notation };
-  return { ...layOut(phrasesOf(lines, BARS), naming, width, metrics), metrics };
+  const layout = layOut(phrasesOf(lines, BARS), { key: parseKey(key), notation }, width, metrics);
+  const label = layout.labels.inKey(keyOffset);
+  const drawn = row =>
+    row.kind === 'words'
+      ? { ...row, segments: segmentsOf(row, label, metrics) }
+      : { ...row, cells: cellsOf(row, label, metrics) };
+  return { lines: layout.lines.map(line => ({ ...line, rows: line.rows.map(drawn) })), metrics };
 }
 
 const names = labels => labels.map(label => label.text).join(' ');

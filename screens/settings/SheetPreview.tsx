@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { barMap } from '../../engine/midi/bars';
 import { chordOf } from '../../engine/music/chords';
 import type { Playhead } from '../sheet/playhead';
-import { SheetLine } from '../sheet/SheetLine';
+import { LabelContext, SheetLine } from '../sheet/SheetLine';
 import { useSheetLook } from '../sheet/sheetLook';
 import { useSheetLayout, type SheetSong } from '../sheet/useSheetLayout';
 import { useSize } from '../sheet/useSize';
@@ -22,7 +22,6 @@ const SONG: SheetSong = {
   ],
   bars: barMap([], 1),
   originalKey: 'C',
-  keyOffset: 0,
 };
 
 const ON_FIRST_WORD: Playhead = { tick: () => 0, subscribe: () => () => {} };
@@ -39,10 +38,13 @@ export function SheetPreview() {
 
 function PreviewLine({ width }: { width: number }) {
   const look = useSheetLook();
-  const line = useSheetLayout(SONG, width, look.metrics).lines[0]!;
+  const { lines, labels } = useSheetLayout(SONG, width, look.metrics);
+  const line = lines[0]!;
   return (
     <View style={{ height: line.height, backgroundColor: look.colors.highlight }}>
-      <SheetLine line={line} standing="current" playhead={ON_FIRST_WORD} look={look} />
+      <LabelContext value={labels.inKey(0)}>
+        <SheetLine line={line} standing="current" playhead={ON_FIRST_WORD} look={look} />
+      </LabelContext>
     </View>
   );
 }

@@ -1,37 +1,29 @@
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { cellsOf } from '../../engine/sheet/display/barRows';
 import type { BarRow } from '../../engine/sheet/display/types';
 import { ChordLabel, isSounding } from './ChordLabel';
-import type { SheetLook } from './sheetLook';
+import type { RowProps } from './rowProps';
 
-interface Props {
-  row: BarRow;
-  tick: number;
-  look: SheetLook;
-}
-
-export function BarRowView({ row, tick, look }: Props) {
-  const { metrics, colors } = look;
-  const barLine = {
-    width: metrics.barLine,
-    marginVertical: metrics.barPadding,
-    backgroundColor: colors.faint,
-  };
+export function BarRowView({ row, label, spoken, tick, look }: RowProps<BarRow>) {
+  const { metrics } = look;
+  const cells = useMemo(() => cellsOf(row, label, metrics), [row, label, metrics]);
   return (
-    <View style={[styles.row, { height: row.height }]}>
-      {row.cells.map((cell, i) => (
+    <View accessible aria-label={spoken} style={[styles.row, { height: row.height }]}>
+      {cells.map((cell, i) => (
         <View key={i} testID="bar" style={[styles.row, { width: cell.width }]}>
           {cell.tick <= tick && tick < cell.endTick ? (
-            <View testID="lit-bar" style={[styles.lit, { borderColor: colors.sung }]} />
+            <View testID="lit-bar" style={look.styles.litBar} />
           ) : (
-            cell.barLine && <View style={barLine} />
+            cell.barLine && <View style={look.styles.barLine} />
           )}
-          {cell.labels.map((label, j) => (
+          {cell.labels.map((each, j) => (
             <ChordLabel
               key={j}
-              label={label}
-              left={label.left}
-              sounding={isSounding(label, tick)}
+              label={each}
+              sounding={isSounding(each, tick)}
               look={look}
+              place={{ position: 'absolute', left: each.left, top: metrics.barPadding }}
             />
           ))}
         </View>
@@ -40,15 +32,4 @@ export function BarRowView({ row, tick, look }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
-  lit: {
-    position: 'absolute',
-    top: -2,
-    bottom: -2,
-    left: -1,
-    right: -2,
-    borderWidth: 3,
-    borderRadius: 4,
-  },
-});
+const styles = StyleSheet.create({ row: { flexDirection: 'row' } });

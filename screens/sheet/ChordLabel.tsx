@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { Text } from 'react-native';
+import { Text, type TextStyle } from 'react-native';
 import type { Label } from '../../engine/sheet/display/types';
 import type { SheetLook } from './sheetLook';
 
@@ -7,29 +7,24 @@ interface Props {
   label: Label;
   sounding: boolean;
   look: SheetLook;
-  /** Places it inside a bar. Without it, labels follow one another. */
-  left?: number;
+  place: TextStyle;
 }
 
 export const isSounding = (label: Label, tick: number) =>
   label.tick <= tick && tick < label.untilTick;
 
-export const ChordLabel = memo(function ChordLabelView({ label, sounding, look, left }: Props) {
-  const { metrics, colors } = look;
-  const color = label.repeat ? colors.faint : colors.chord;
+export const ChordLabel = memo(function ChordLabelView({ label, sounding, look, place }: Props) {
+  const { metrics, styles } = look;
   return (
     <Text
       testID={label.repeat ? 'repeated-chord' : 'chord'}
       allowFontScaling={false}
       style={[
-        look.chordText,
-        {
-          color,
-          fontSize: label.size,
-          borderBottomWidth: metrics.underline,
-          borderColor: sounding ? color : 'transparent',
-        },
-        left !== undefined && { position: 'absolute', left, top: metrics.barPadding },
+        styles.chord,
+        label.repeat && styles.repeatedChord,
+        !sounding && styles.silentChord,
+        label.size < metrics.chordSize && { fontSize: label.size },
+        place,
       ]}
     >
       {label.text}

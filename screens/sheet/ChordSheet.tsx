@@ -2,16 +2,18 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { followOffset, lineAtOffset, lineAtTick } from '../../engine/sheet/display/scroll';
+import type { SheetLayout } from '../../engine/sheet/display/types';
 import type { SheetClock } from '../../engine/sheet/types';
 import { Highlight } from './Highlight';
 import { useAtTick, usePlayhead } from './playhead';
-import { SheetLine } from './SheetLine';
-import { useSheetLook } from './sheetLook';
+import { LabelContext, SheetLine } from './SheetLine';
+import { useSheetLook, type SheetLook } from './sheetLook';
 import { useFollow } from './useFollow';
 import { useSheetLayout, type SheetSong } from './useSheetLayout';
 import { useSize, type Size } from './useSize';
 
 interface Props extends SheetSong {
+  keyOffset: number;
   clock: SheetClock;
 }
 
@@ -20,21 +22,37 @@ export const ChordSheet = memo(function ChordSheetView(props: Props) {
   const { size, ref, onLayout } = useSize();
   return (
     <View ref={ref} onLayout={onLayout} style={styles.fill}>
-      {size && <ScrollingSheet {...props} {...size} />}
+      {size && <SizedSheet {...props} {...size} />}
     </View>
   );
 });
 
-function ScrollingSheet({ clock, width, height, ...song }: Props & Size) {
+function SizedSheet({ clock, keyOffset, width, height, ...song }: Props & Size) {
   const look = useSheetLook();
   const layout = useSheetLayout(song, width, look.metrics);
+  return (
+    <LabelContext value={layout.labels.inKey(keyOffset)}>
+      <ScrollingSheet layout={layout} look={look} height={height} clock={clock} />
+    </LabelContext>
+  );
+}
+
+interface ScrollingProps {
+  layout: SheetLayout;
+  look: SheetLook;
+  height: number;
+  clock: SheetClock;
+}
+
+const ScrollingSheet = memo(function ScrollingSheetView(props: ScrollingProps) {
+  const { layout, look, height, clock } = props;
   const playhead = usePlayhead(clock);
   const current = useAtTick(playhead, tick => lineAtTick(layout, tick));
   const target = useAtTick(playhead, tick => followOffset(layout, tick, height, look.metrics));
-  const { offset, scrollProps } = useFollow({ layout, target, viewHeight: height, clock });
+  const { span, scrollProps } = useFollow({ layout, target, viewHeight: height, clock });
 
-  const first = lineAtOffset(layout, offset - height / 2);
-  const last = lineAtOffset(layout, offset + 1.5 * height);
+  const first = Math.max(0, lineAtOffset(layout, span.top) - 1);
+  const last = lineAtOffset(layout, span.bottom) + 1;
   const currentLine = layout.lines[current];
 
   return (
@@ -59,6 +77,6 @@ function ScrollingSheet({ clock, width, height, ...song }: Props & Size) {
       })}
     </Animated.ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });

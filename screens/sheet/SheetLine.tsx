@@ -1,12 +1,16 @@
-import { memo, useMemo } from 'react';
+import { createContext, memo, useContext, useMemo } from 'react';
 import { View } from 'react-native';
 import { lastUpTo } from '../../engine/midi/search';
+import type { Labeller } from '../../engine/sheet/display/labels';
 import { changeTicks, spokenText } from '../../engine/sheet/display/rowFacts';
 import type { PlacedLine, Row } from '../../engine/sheet/display/types';
 import { BarRowView } from './BarRowView';
 import { useAtTick, type Playhead } from './playhead';
 import type { SheetLook } from './sheetLook';
 import { WordRowView } from './WordRowView';
+
+/** Names chords in the key in use. As a context, it reaches the rows without rendering the rest. */
+export const LabelContext = createContext<Labeller | null>(null);
 
 interface Shared {
   playhead: Playhead;
@@ -17,10 +21,13 @@ interface Shared {
 const LiveRow = memo(function LiveRowView({ row, playhead, look }: Shared & { row: Row }) {
   const changes = useMemo(() => changeTicks(row), [row]);
   const tick = useAtTick(playhead, now => lastUpTo(changes, now, Number) ?? -Infinity);
+  const label = useContext(LabelContext)!;
+  const spoken = useMemo(() => spokenText(row, label), [row, label]);
+  const shared = { label, spoken, tick, look };
   return row.kind === 'words' ? (
-    <WordRowView row={row} tick={tick} look={look} />
+    <WordRowView row={row} {...shared} />
   ) : (
-    <BarRowView row={row} tick={tick} look={look} />
+    <BarRowView row={row} {...shared} />
   );
 });
 
@@ -33,8 +40,6 @@ export const SheetLine = memo(function SheetLineView({ line, standing, playhead,
   return (
     <View
       testID={`${standing}-line`}
-      accessible
-      aria-label={line.rows.map(spokenText).join(' ')}
       style={{
         position: 'absolute',
         top: line.top,

@@ -1,71 +1,66 @@
+import { useMemo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
+import { countUpTo, tickOf } from '../../engine/midi/search';
+import { segmentsOf } from '../../engine/sheet/display/segments';
 import type { Run, Segment, WordRow } from '../../engine/sheet/display/types';
 import { ChordLabel, isSounding } from './ChordLabel';
-import type { SheetLook } from './sheetLook';
-
-interface Props {
-  row: WordRow;
-  tick: number;
-  look: SheetLook;
-}
+import { Lyric } from './Lyric';
+import type { RowProps } from './rowProps';
 
 /** Each segment is a column of chords over text, so the two start together whatever their widths. */
-export function WordRowView({ row, tick, look }: Props) {
-  const { metrics, colors } = look;
+export function WordRowView({ row, label, spoken, tick, look }: RowProps<WordRow>) {
+  const { metrics } = look;
+  const segments = useMemo(() => segmentsOf(row, label, metrics), [row, label, metrics]);
   const flow = row.rightToLeft ? styles.leftwards : styles.rightwards;
-  const colorAt = (start: number) => (start <= tick ? colors.sung : colors.unsung);
-  const chordStrip = {
-    height: row.wordsTop,
-    paddingTop: row.wordsTop - metrics.chordHeight,
-    gap: metrics.chordGap,
-    [row.rightToLeft ? 'paddingLeft' : 'paddingRight']: metrics.chordGap,
-  };
-  const belowChords = { paddingTop: row.wordsTop };
+  const place = row.rightToLeft ? look.styles.chordLeftwards : look.styles.chordRightwards;
 
-  const text = (runs: Run[]) => (
-    <Text allowFontScaling={false} style={look.lyricText}>
-      {runs.map((run, i) => (
-        <Text key={i} testID="syllable" style={{ color: colorAt(run.tick) }}>
-          {run.text}
-        </Text>
-      ))}
-    </Text>
+  function chords({ labels }: Segment) {
+    const names = labels.map((each, i) => (
+      <ChordLabel
+        key={i}
+        label={each}
+        sounding={isSounding(each, tick)}
+        look={look}
+        place={place}
+      />
+    ));
+    return names.length > 1 ? <View style={flow}>{names}</View> : names;
+  }
+
+  const lyric = (runs: Run[]) => (
+    <Lyric runs={runs} sung={countUpTo(runs, tick, tickOf)} look={look} />
   );
 
-  const words = ({ runs, tail, hyphen }: Segment) => {
-    if (tail.length === 0 && !hyphen) return text(runs);
+  function words({ runs, tail, hyphen }: Segment) {
+    if (tail.length === 0 && !hyphen) return runs.length > 0 && lyric(runs);
+    const color = runs.every(run => run.tick <= tick) ? look.styles.sung : look.styles.unsung;
     return (
       <View style={[flow, styles.apart]}>
-        {text(runs)}
+        {lyric(runs)}
         {hyphen ? (
           <Text
             testID="hyphen"
             allowFontScaling={false}
-            style={[look.lyricText, styles.hyphen, { color: colorAt(runs[runs.length - 1]!.tick) }]}
+            style={[look.styles.lyric, styles.hyphen, color]}
           >
             -
           </Text>
         ) : (
-          text(tail)
+          lyric(tail)
         )}
       </View>
     );
-  };
+  }
 
+  const spare = row.rightToLeft ? styles.spareLeft : styles.spareRight;
+  const paddingTop = Math.max(0, row.wordsTop - metrics.chordHeight);
+  const belowChords = row.wordsTop > 0 && { paddingTop: metrics.chordHeight };
   return (
-    <View
-      style={[flow, row.rightToLeft ? styles.spareLeft : styles.spareRight, { height: row.height }]}
-    >
-      {row.segments.map((segment, i) => (
+    <View accessible aria-label={spoken} style={[flow, spare, { height: row.height, paddingTop }]}>
+      {segments.map((segment, i) => (
         <View key={i} style={segment.labels.length === 0 && belowChords}>
-          {segment.labels.length > 0 && (
-            <View style={[flow, chordStrip]}>
-              {segment.labels.map((label, j) => (
-                <ChordLabel key={j} label={label} sounding={isSounding(label, tick)} look={look} />
-              ))}
-            </View>
-          )}
-          {segment.runs.length + segment.tail.length > 0 && words(segment)}
+          {chords(segment)}
+          {words(segment)}
         </View>
       ))}
     </View>

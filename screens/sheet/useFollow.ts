@@ -28,7 +28,7 @@ interface Options {
 
 /**
  * Keeps a scroll view at `target`, except while the user looks elsewhere.
- * `offset` is about where the view is or is heading, for choosing the lines to draw.
+ * `span` is the stretch of the sheet that can come into view before the next render.
  */
 export function useFollow({ layout, target, viewHeight, clock }: Options) {
   const ref = useAnimatedRef<Animated.ScrollView>();
@@ -105,5 +105,14 @@ export function useFollow({ layout, target, viewHeight, clock }: Options) {
       if (!isAway) jumpTo(target);
     },
   };
-  return { offset: awayAt ?? target, scrollProps };
+  return { span: useSpan(awayAt ?? target, viewHeight, isAway), scrollProps };
+}
+
+function useSpan(offset: number, viewHeight: number, isAway: boolean) {
+  const [move, setMove] = useState({ from: offset, to: offset });
+  if (move.to !== offset) setMove({ from: move.to, to: offset });
+  // A finger can go either way; a glide only passes over what lies between its ends.
+  if (isAway) return { top: offset - viewHeight, bottom: offset + 2 * viewHeight };
+  const from = Math.abs(move.from - offset) > viewHeight ? offset : move.from;
+  return { top: Math.min(from, offset), bottom: Math.max(from, offset) + viewHeight };
 }

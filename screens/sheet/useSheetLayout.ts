@@ -11,16 +11,14 @@ export interface SheetSong {
   lines: Line[];
   bars: BarMap;
   originalKey: string;
-  keyOffset: number;
 }
 
 export function useSheetLayout(song: SheetSong, width: number, metrics: Metrics) {
-  const { lines, bars, originalKey, keyOffset } = song;
+  const { lines, bars, originalKey } = song;
   const { notation } = useSettings();
   const phrases = useMemo(() => phrasesOf(lines, bars), [lines, bars]);
   return useMemo(
-    () =>
-      layOut(phrases, { originalKey: parseKey(originalKey), keyOffset, notation }, width, metrics),
-    [phrases, originalKey, keyOffset, notation, width, metrics],
+    () => layOut(phrases, { key: parseKey(originalKey), notation }, width, metrics),
+    [phrases, originalKey, notation, width, metrics],
   );
 }

@@ -1,35 +1,34 @@
+import type { Key, Notation } from '../../music/types';
 import { barRows } from './barRows';
-import { labeller, type Labeller, type Naming } from './labels';
+import { labellersOf, type Labellers } from './labels';
 import type { Metrics } from './metrics';
 import type { Phrase, Row, SheetLayout } from './types';
-import { wordRow } from './wordRow';
-import { itemsOf, wrapWords } from './wrapWords';
+import { wordRows } from './wordRows';
 
-/** The rows of a whole song for a key and notation, on a sheet of `sheetWidth` points. */
+/**
+ * The rows of a whole song on a sheet of `sheetWidth` points. They leave room for the chords' names
+ * in every key, so a change of key never wraps a line anew or moves one.
+ */
 export function layOut(
   phrases: readonly Phrase[],
-  naming: Naming,
+  { key, notation }: { key: Key; notation: Notation },
   sheetWidth: number,
   metrics: Metrics,
-): SheetLayout {
+): SheetLayout & { labels: Labellers } {
   const width = sheetWidth - 2 * metrics.margin;
-  const label = labeller(naming, metrics.chordSize, width - 2 * metrics.barInset);
+  const labels = labellersOf(key, notation, metrics.chordSize, width - 2 * metrics.barInset);
   let bottom = 0;
   const lines = phrases.map(phrase => {
-    const rows = rowsOf(phrase, label, width, metrics);
+    const rows: Row[] =
+      phrase.kind === 'bars'
+        ? barRows(phrase.bars, labels, width, metrics)
+        : wordRows(phrase, labels.widest, width, metrics);
     const top = bottom;
     const height = rows.reduce((total, row) => total + row.height, 2 * metrics.linePadding);
     bottom += height;
     return { dueTick: phrase.dueTick, top, height, rows, rowTicks: rowTicks(rows, phrase) };
   });
-  return { lines, height: bottom };
-}
-
-function rowsOf(phrase: Phrase, label: Labeller, width: number, metrics: Metrics): Row[] {
-  if (phrase.kind === 'bars') return barRows(phrase.bars, label, width, metrics);
-  const words = phrase.words.map(word => itemsOf(word, label, metrics));
-  const rows = wrapWords(words, width, metrics);
-  return rows.map((_, i) => wordRow(rows, i, phrase.rightToLeft, metrics));
+  return { lines, height: bottom, labels };
 }
 
 /** Rows that were cut from one syllable would all start at once, so they share out its time. */

@@ -32,7 +32,7 @@ export type Phrase = { dueTick: number; endTick: number } & (
   { kind: 'words'; words: Word[]; rightToLeft: boolean } | { kind: 'bars'; bars: Bar[] }
 );
 
-export interface Label extends Omit<WrittenChord, 'chord'> {
+export interface Label extends WrittenChord {
   text: string;
   /** The chord size, or less for a name that is wider than the screen. */
   size: number;
@@ -64,15 +64,33 @@ export interface BarCell {
   labels: (Label & { left: number })[];
 }
 
+/** What a row of words is filled with: a piece of a word, chords, or both. */
+export interface Item {
+  text: string;
+  width: number;
+  tick: number;
+  /** Each chord by its widest name. */
+  labels: Label[];
+  startsWord: boolean;
+}
+
+/** A bar, or as much of one as a row holds. */
+export interface BarPart extends Bar {
+  barLine: boolean;
+}
+
+/** A row is the same in every key; its segments or cells are made for the key in use. */
 interface RowBase {
   height: number;
-  /** In order: each tick at which something in the row starts. */
+  /** Each tick at which something in the row starts. */
   cues: number[];
 }
 
 export interface WordRow extends RowBase {
   kind: 'words';
-  segments: Segment[];
+  items: Item[];
+  /** The first item of the line's next row. */
+  next: Item | undefined;
   /** The height of the chords over the words; 0 in a row that has none. */
   wordsTop: number;
   rightToLeft: boolean;
@@ -80,7 +98,9 @@ export interface WordRow extends RowBase {
 
 export interface BarRow extends RowBase {
   kind: 'bars';
-  cells: BarCell[];
+  parts: BarPart[];
+  /** What its bars share: less than the sheet's width where they are few. */
+  width: number;
 }
 
 export type Row = WordRow | BarRow;

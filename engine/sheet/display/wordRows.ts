@@ -1,10 +1,34 @@
 import type { Labeller } from './labels';
 import type { Metrics } from './metrics';
+import { freshPen, movePen, penReach } from './pen';
 import { lyricEms } from './textWidth';
-import type { Word } from './types';
-import { freshPen, movePen, penReach, type Item } from './wordRow';
+import type { Item, Word, WordRow } from './types';
 
-export function itemsOf(word: Word, label: Labeller, metrics: Metrics): Item[] {
+export function wordRows(
+  { words, rightToLeft }: { words: Word[]; rightToLeft: boolean },
+  widest: Labeller,
+  width: number,
+  metrics: Metrics,
+): WordRow[] {
+  const rows = wrapWords(
+    words.map(word => itemsOf(word, widest, metrics)),
+    width,
+    metrics,
+  );
+  return rows.map((items, i) => {
+    const cues: number[] = [];
+    for (const { tick, labels } of items) {
+      cues.push(tick);
+      for (const label of labels) if (label.tick > tick) cues.push(label.tick);
+    }
+    const hasChords = items.some(item => item.labels.length > 0);
+    const wordsTop = hasChords ? metrics.chordHeight + (i > 0 ? metrics.rowGap : 0) : 0;
+    const height = wordsTop + (items.some(item => item.text !== '') ? metrics.lyricHeight : 0);
+    return { kind: 'words', items, next: rows[i + 1]?.[0], wordsTop, rightToLeft, height, cues };
+  });
+}
+
+function itemsOf(word: Word, label: Labeller, metrics: Metrics): Item[] {
   return word.map(({ text, ems, tick, chords }, i) => ({
     text,
     width: ems * metrics.lyricSize,
@@ -15,7 +39,7 @@ export function itemsOf(word: Word, label: Labeller, metrics: Metrics): Item[] {
 }
 
 /** Breaks a line between words, and inside a word only where that is wider than a row. */
-export function wrapWords(words: Item[][], width: number, metrics: Metrics): Item[][] {
+function wrapWords(words: Item[][], width: number, metrics: Metrics): Item[][] {
   const rows = fill(words, width, metrics);
   if (rows.length === 1 || !rows.every(isWhole)) return rows;
   return (
