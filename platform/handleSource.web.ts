@@ -16,20 +16,25 @@ function explain(error: Error): never {
 
 /** A folder of the browser's File System API. */
 export function handleSource(openTop: () => Promise<FileSystemDirectoryHandle>): FileSource {
-  async function folderAt(names: string[]) {
-    let folder = await openTop();
-    for (const name of names) folder = await folder.getDirectoryHandle(name);
+  // Each step down a path is a round trip to the browser's own process.
+  const folders = new Map<string, FileSystemDirectoryHandle>();
+
+  async function folderAt(path: string): Promise<FileSystemDirectoryHandle> {
+    if (!path) return openTop();
+    const folder =
+      folders.get(path) ?? (await (await parentOf(path)).getDirectoryHandle(fileNameOf(path)));
+    folders.set(path, folder);
     return folder;
   }
 
-  async function fileAt(path: string) {
-    const folder = await folderAt(path.split('/').slice(0, -1));
-    return (await folder.getFileHandle(fileNameOf(path))).getFile();
-  }
+  const parentOf = (path: string) => folderAt(path.split('/').slice(0, -1).join('/'));
+
+  const fileAt = async (path: string) =>
+    (await (await parentOf(path)).getFileHandle(fileNameOf(path))).getFile();
 
   async function list(path: string) {
     const entries = [];
-    for await (const handle of (await folderAt(path ? path.split('/') : [])).values()) {
+    for await (const handle of (await folderAt(path)).values()) {
       const { name } = handle;
       // A file that will not open is still listed, so that reading it tells the user why.
       const unopened = () => ({ isDirectory: false, size: 0, modifiedMs: 0 });

@@ -51,10 +51,5 @@ export function songListing(database: Database) {
       );
       return pieces.map(({ text }) => text);
     },
-
-    async hasOwnSongs() {
-      const own = 'SELECT 1 FROM songs WHERE removed = 0 AND NOT isSample LIMIT 1';
-      return (await database.read(own)).length > 0;
-    },
   };
 }

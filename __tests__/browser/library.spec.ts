@@ -124,3 +124,26 @@ test('a second tab says why it cannot start, and the first goes on', async ({ ap
   await app.restart();
   await app.openEntry('Saturday', 0);
 });
+
+test('a database that fails to open is still whole at the next start', async ({ app }) => {
+  await app.launch();
+  await app.makeSetList('Saturday', ['Lanterns']);
+  await expect(app.page.getByText('Added to Saturday.')).toBeVisible();
+  const failing = `{
+    const open = FileSystemFileHandle.prototype.createSyncAccessHandle;
+    FileSystemFileHandle.prototype.createSyncAccessHandle = function () {
+      return this.name.startsWith('.') ? open.call(this) : Promise.reject(new Error('Disk busy'));
+    };
+  }`;
+  await app.browser.route('**/*.worker*.js', async route =>
+    route.fulfill({
+      contentType: 'text/javascript',
+      body: failing + (await (await route.fetch()).text()),
+    }),
+  );
+  await app.page.reload();
+  await expect(app.page.getByText(/has not been changed.*Disk busy/)).toBeVisible();
+  await app.restart();
+  await app.openTab('Set Lists');
+  await expect(rowsOf(app, 'set-list-row')).toHaveText('Saturday1 song');
+});

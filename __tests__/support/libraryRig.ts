@@ -39,7 +39,8 @@ export class LibraryRig {
     };
     this.repository = await openRepository();
     this.library = await openLibrary({ repository: this.repository, notices, shares });
-    await until(() => this.library.revision.get() > 0);
+    const atStart = this.library.revision.get();
+    await until(() => this.library.revision.get() > atStart);
     await this.idle();
   }
 

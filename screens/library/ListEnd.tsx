@@ -4,7 +4,7 @@ import type { Listing } from '../../state/library';
 import { useRootNavigation } from '../routes';
 
 /** What stands beneath the songs. The samples are always listed, so the list is never bare. */
-export function ListEnd({ listing: { query, rows, match, hasOwnSongs } }: { listing: Listing }) {
+export function ListEnd({ listing: { query, rows, songs, match } }: { listing: Listing }) {
   const navigation = useRootNavigation();
   const typed = `“${query.text.trim()}”`;
   if (match === 'searching') return <EmptyState text="Searching…" />;
@@ -14,7 +14,7 @@ export function ListEnd({ listing: { query, rows, match, hasOwnSongs } }: { list
   if (query.text.trim() !== '') {
     return rows.length > 0 ? null : <EmptyState text={`No title or artist matches ${typed}.`} />;
   }
-  if (hasOwnSongs) return null;
+  if ([...songs.values()].some(song => !song.isSample)) return null;
   return (
     <EmptyState text="No songs yet. Add a folder or files.">
       <Button icon="plus" text="Add" onPress={() => navigation.navigate('Sources')} />

@@ -27,12 +27,16 @@ export async function openLibrary({ repository, notices, shares }: Parts) {
   const list = new SongList(repository.listing);
   const revision = new Observable(0);
 
-  await notices.attempt('The sample songs could not be added', () => installSamples(repository));
-  await list.refresh();
   repository.onWrite(() => {
     revision.set(revision.get() + 1);
     void list.refresh();
   });
+  await list.refresh();
+  const samples = notices.attempt('The sample songs could not be added', () =>
+    installSamples(repository),
+  );
+  // Only the very first start has nothing to show without them.
+  if (list.listing.get()?.rows.length === 0) await samples.then(() => list.refresh());
 
   return {
     /** Changes with every write, to songs, sources or set lists. */

@@ -13,7 +13,6 @@ export interface Listing {
   /** The songs near the place in view, by row. */
   songs: Map<number, Song>;
   match: 'exact' | 'searching' | 'near';
-  hasOwnSongs: boolean;
 }
 
 /** The Library's list: the order of every song, and the details of those near the screen. */
@@ -61,9 +60,8 @@ export class SongList {
       if (!isWanted()) return;
       const place = this.place;
       const songs = await this.songsInReach(rows);
-      const hasOwnSongs = await this.stored.hasOwnSongs();
       if (place !== this.place) await show(rows, match);
-      else if (isWanted()) this.listing.set({ query, rows, songs, match, hasOwnSongs });
+      else if (isWanted()) this.listing.set({ query, rows, songs, match });
     };
 
     return this.attempt(async () => {
