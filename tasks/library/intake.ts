@@ -92,7 +92,7 @@ export async function takeIn<File extends { size: number }>(
     await batch.save();
     if (errors.length > 0) throw errors[0];
     tally.waitingForStop = left.length > 0 && !left.some(mayGo);
-    if (tally.waitingForStop) await pacer.untilStopped();
+    if (tally.waitingForStop) await pacer.untilChanged();
     tally.waitingForStop = false;
   }
 }

@@ -47,7 +47,8 @@ export async function openLibrary({ repository, notices, shares }: Parts) {
     sources: sourceActions(workshop, scanner, shares),
     loadSong: songLoader(workshop, scanner, notices),
     /** While a song plays, scans leave it more room. */
-    setPlaying: (playing: boolean) => pacer.playing.set(playing),
+    setPlaying: (playing: boolean, toPort = false) =>
+      pacer.output.set(playing ? (toPort ? 'port' : 'synth') : null),
     close: watchSources(workshop, scanner, notices),
   };
 }
