@@ -2,7 +2,7 @@ import type { Constant, Gain, Source, SynthContext } from './context';
 import { chorus, CLIP_RANGE, reverb, softClipCurve } from './effects';
 import { FULL_SCALE } from './samples';
 
-const HEADROOM_DB = 6;
+const HEADROOM_DB = 9;
 const VIBRATO_HERTZ = 5.5;
 
 /** What all channels share: the effects, the output, and the signals for KEY and vibrato. */
