@@ -1,3 +1,5 @@
+import { startsWith } from './bytes';
+
 const META = 0xff;
 const END_OF_TRACK = 0x2f;
 /** An empty meta event of an unassigned type: it keeps the time of the event that it replaces. */
@@ -34,6 +36,8 @@ export interface MendedTrack {
  */
 export function mendTrack(bytes: Uint8Array, statedLength: number): MendedTrack {
   const size = bytes.length;
+  // Without an end-of-track event, only the stated length tells the track from junk after it.
+  const knownEnd = startsWith(bytes, [META, END_OF_TRACK, 0], size - 3) ? -1 : statedLength;
   const runs: Uint8Array[] = [];
   let runStart = 0;
   /** Pairs of offsets in this run, each around an event that `midi-file` would reject. */
@@ -90,8 +94,7 @@ export function mendTrack(bytes: Uint8Array, statedLength: number): MendedTrack 
     if (!isReadable) rejected.push(eventStart - runStart, at - runStart);
     intactEnd = at;
     eventCount++;
-    // A track with no end-of-track event, followed by something that is not a chunk.
-    if (at === statedLength) hasEnded = true;
+    if (at === knownEnd) hasEnded = true;
   }
 
   runs.push(replaceRanges(bytes.subarray(runStart, intactEnd), rejected));

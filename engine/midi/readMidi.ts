@@ -5,7 +5,7 @@ import { DrumTracker } from './drums';
 import { checkMidiSize } from './limits';
 import { playable } from './playable';
 import { runParser } from './runParser';
-import { byTick, joined } from './search';
+import { byTick, joined, tickOf } from './search';
 import { Survey } from './survey';
 import { metricalTempo, smpteTempo } from './tempo';
 import type { MidiSong, TempoMap, TimedEvent } from './types';
@@ -14,6 +14,8 @@ export { checkMidiSize, MAX_MIDI_BYTES } from './limits';
 
 /** A file may ring on this long after its last note or word; a longer silence is an accident. */
 const MAX_TAIL_MS = 4000;
+const MAX_SILENCE_MS = 10 * 60_000;
+const ENDS_EARLY = 'The file is damaged: it falls silent for over ten minutes, so it ends there.';
 
 /** Reads all that can be read. Throws, with the cause in a user's words, if nothing can be played. */
 export function readMidi(bytes: Uint8Array): MidiSong {
@@ -39,7 +41,8 @@ export function readMidi(bytes: Uint8Array): MidiSong {
   }
 
   const { ticksPerBeat, tempo } = timeBase(header, signatures);
-  const endTick = endOf(survey, tempo);
+  const breakTick = breakIn(survey, tempo);
+  const endTick = endOf(breakTick ?? survey.lastHeard, survey, tempo);
   const xfChunk = (id: Chunk['id']) => chunksOf(id).flatMap(chunk => eventsOf(chunk));
   let tracks: TimedEvent[][] | undefined;
   return {
@@ -58,7 +61,7 @@ export function readMidi(bytes: Uint8Array): MidiSong {
     bars: barMap(signatures, ticksPerBeat),
     endTick,
     durationMs: Math.round(tempo.msAt(endTick)),
-    warning: damageWarning(damagedTracks),
+    warning: breakTick === undefined ? damageWarning(damagedTracks) : ENDS_EARLY,
   };
 }
 
@@ -72,7 +75,16 @@ function timeBase(header: MidiHeader, signatures: TimedEvent[]) {
   return { ticksPerBeat: Math.ceil((ticksPerSecond * 60) / tempo.firstBpm), tempo };
 }
 
-function endOf({ lastHeard, lastTick }: Survey, tempo: TempoMap): number {
+/** The last note before a silence that only a garbled time can explain, if there is one. */
+function breakIn({ notes, lastHeard }: Survey, tempo: TempoMap): number | undefined {
+  if (tempo.msAt(lastHeard) < MAX_SILENCE_MS) return undefined;
+  const onsets = joined(notes).sort(byTick).map(tickOf);
+  return onsets.find(
+    (tick, i) => tempo.msAt(onsets[i + 1] ?? lastHeard) - tempo.msAt(tick) > MAX_SILENCE_MS,
+  );
+}
+
+function endOf(lastHeard: number, { lastTick }: Survey, tempo: TempoMap): number {
   return Math.min(lastTick, Math.ceil(tempo.tickAt(tempo.msAt(lastHeard) + MAX_TAIL_MS)));
 }
 

@@ -6,72 +6,80 @@ const BARS_PER_LINE = 4;
 const MIN_INSTRUMENTAL_BARS = 2;
 /** The bar of a passage's last syllable stays with it, which can leave too little for a line. */
 const MIN_SHOWN_BARS = 1.5;
+const MAX_IDLE_LINES = 8;
 
 type Opening = Pick<Line, 'startTick' | 'syllables'>;
+
+/** A stretch without singing. */
+interface Rest {
+  /** The ticks of the syllables on either side; null at the song's start and end. */
+  after: number | null;
+  before: number | null;
+  /** Where its instrumental lines, if it earns any, would end. */
+  endTick: number;
+}
+
+const chordsBefore = (chords: ChordMark[], tick: number) => countUpTo(chords, tick - 1, tickOf);
 
 /** Lays sung and instrumental lines end to end, and gives each the chords within it. */
 export function buildLines(sung: Syllable[][], chords: ChordMark[], midi: MidiSong): Line[] {
   const { bars } = midi;
-  const chordsBefore = (tick: number) => countUpTo(chords, tick - 1, tickOf);
   const openings: Opening[] = [];
-  /** The last syllable's tick; null before the first. */
-  let sungUntil: number | null = null;
-
-  /** Adds instrumental lines if the stretch up to `until` earns them, and says whether it did. */
-  function addInstrumental(until: number, nextSyllable: number, isWholeSong = false): boolean {
-    const firstBar =
-      sungUntil === null ? bars.barAt(chords[0]?.tick ?? until) : bars.barAt(sungUntil) + 1;
-    const start = bars.startOf(firstBar);
-    if (chordsBefore(until) <= chordsBefore(start)) return false;
-    const end = position(bars, nextSyllable);
-    const isLong =
-      end - position(bars, sungUntil ?? start) >= MIN_INSTRUMENTAL_BARS &&
-      end - firstBar >= MIN_SHOWN_BARS;
-    if (!isLong && !isWholeSong) return false;
-    // A leftover of less than a bar joins the line before it.
-    const lastBar = Math.max(firstBar, Math.floor(position(bars, until)) - 1);
-    for (let bar = firstBar; bar <= lastBar;) {
-      openings.push({ startTick: bars.startOf(bar), syllables: [] });
-      bar += BARS_PER_LINE;
-      // Bars in which nothing changes are shown for counting, but not pages of them.
-      const next = chords[chordsBefore(bars.startOf(bar - BARS_PER_LINE))];
-      const idle = Math.floor((bars.barAt(next?.tick ?? until) - bar) / BARS_PER_LINE);
-      if (idle > 0) bar += idle * BARS_PER_LINE;
-    }
-    return true;
-  }
-
+  let after: number | null = null;
   for (const syllables of sung) {
     const first = syllables[0]!.tick;
     // A chord early in the first word's bar leads into it; before a pickup, it ends the passage.
-    const barStart = bars.startOf(bars.barAt(first));
-    const entry = position(bars, first) % 1 < 0.5 ? barStart : first;
-    const opensSong = sungUntil === null ? Math.min(chords[0]?.tick ?? first, first) : first;
-    const startTick = addInstrumental(entry, first) ? entry : opensSong;
-    openings.push({ startTick, syllables });
-    sungUntil = syllables[syllables.length - 1]!.tick;
+    const entry = inBars(bars, first) % 1 < 0.5 ? bars.startOf(bars.barAt(first)) : first;
+    const passage = instrumentalLines({ after, before: first, endTick: entry }, chords, midi);
+    const leadIn = after === null ? Math.min(chords[0]?.tick ?? first, first) : first;
+    openings.push(...passage, { startTick: passage.length > 0 ? entry : leadIn, syllables });
+    after = syllables[syllables.length - 1]!.tick;
   }
+  // The last chord's ring does not start lines of its own.
+  const lastTick = Math.max(chords[chords.length - 1]?.tick ?? 0, after ?? 0);
+  const sheetEnd = bars.startOf(bars.barAt(lastTick) + 1);
+  const ending = instrumentalLines({ after, before: null, endTick: sheetEnd }, chords, midi);
 
-  const lastChord = chords[chords.length - 1]?.tick ?? 0;
-  const lastBar = bars.barAt(Math.max(lastChord, sungUntil ?? 0));
-  const songEnd = Math.max(midi.endTick, bars.startOf(lastBar + 1));
-  // The last chord's ring does not start a line of its own.
-  addInstrumental(bars.startOf(lastBar + 1), songEnd, sung.length === 0);
-
-  return openings.map(({ startTick, syllables }, i) => {
-    const endTick = openings[i + 1]?.startTick ?? bars.startOf(lastBar + 1);
+  return [...openings, ...ending].map(({ startTick, syllables }, i, all) => {
+    const endTick = all[i + 1]?.startTick ?? sheetEnd;
     return {
       startTick,
       endTick,
       syllables,
-      chords: chords.slice(chordsBefore(startTick), chordsBefore(endTick)),
+      chords: chords.slice(chordsBefore(chords, startTick), chordsBefore(chords, endTick)),
       instrumental: syllables.length === 0,
     };
   });
 }
 
+/** None, unless the rest is long enough and a chord changes in it. */
+function instrumentalLines(rest: Rest, chords: ChordMark[], midi: MidiSong): Opening[] {
+  const { bars } = midi;
+  const { after, before, endTick } = rest;
+  const changeFrom = (bar: number) =>
+    Math.min(chords[chordsBefore(chords, bars.startOf(bar))]?.tick ?? endTick, endTick);
+  const firstBar = after === null ? bars.barAt(changeFrom(0)) : bars.barAt(after) + 1;
+  if (changeFrom(firstBar) >= endTick) return [];
+
+  const end = inBars(bars, before ?? Math.max(midi.endTick, endTick));
+  const length = end - (after === null ? firstBar : inBars(bars, after));
+  const isLong = length >= MIN_INSTRUMENTAL_BARS && end - firstBar >= MIN_SHOWN_BARS;
+  if (!isLong && (after ?? before) !== null) return [];
+
+  // A leftover of less than a bar joins the line before it.
+  const lastBar = Math.max(firstBar, bars.barAt(endTick) - 1);
+  const lines: Opening[] = [];
+  for (let bar = firstBar; bar <= lastBar; bar += BARS_PER_LINE) {
+    lines.push({ startTick: bars.startOf(bar), syllables: [] });
+    // Bars in which nothing changes are shown for counting, but not pages of them.
+    const idleLines = Math.floor((bars.barAt(changeFrom(bar)) - bar) / BARS_PER_LINE);
+    if (idleLines > MAX_IDLE_LINES) bar += (idleLines - MAX_IDLE_LINES) * BARS_PER_LINE;
+  }
+  return lines;
+}
+
 /** A tick in bars, with the part of its bar that has passed. */
-function position(bars: BarMap, tick: number): number {
+function inBars(bars: BarMap, tick: number): number {
   const bar = bars.barAt(tick);
   const start = bars.startOf(bar);
   return bar + (tick - start) / (bars.startOf(bar + 1) - start);

@@ -4,6 +4,9 @@ import type { MidiSong, TimedEvent } from '../midi/types';
 import { isPlain, songDecoder, type Decode } from './charset';
 
 const STREAM_KINDS = ['lyrics', 'text', 'marker', 'cuePoint', 'trackName'] as const;
+/** A longer text is a document, not something to sing at one moment. */
+const MAX_TEXT_LENGTH = 1000;
+
 export type StreamKind = (typeof STREAM_KINDS)[number];
 
 export interface TextEvent {
@@ -49,7 +52,7 @@ export function openSource(
       const { type, tick } = event;
       if (type === 'sysEx' || type === 'sequencerSpecific') {
         messages[type].push({ tick, data: event.data });
-      } else if ('text' in event) {
+      } else if ('text' in event && event.text.length <= MAX_TEXT_LENGTH) {
         (byKind[type] ??= []).push({ tick, text: event.text, raw: event.text });
       }
     }

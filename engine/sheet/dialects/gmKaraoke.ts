@@ -1,6 +1,6 @@
 import { eventsStarting, streamsOfKind, type TextEvent } from '../source';
 import { readMarks } from '../words/marks';
-import type { Dialect } from './types';
+import type { Dialect, Voice } from './types';
 
 /** RP-026's ways to name a character set: a tag, or a byte order mark. */
 const CHARSETS: [RegExp, string][] = [
@@ -15,6 +15,12 @@ const TAG = /\{[@#][^{}]*\}?/g;
 
 const hasTag = ({ text }: TextEvent) => text[0] === '{' && (text[1] === '@' || text[1] === '#');
 
+function voiceOf(events: TextEvent[]): Voice {
+  if (!events.some(hasTag)) return readMarks(events, {});
+  const untagged = events.map(({ tick, text }) => ({ tick, text: text.replace(TAG, '') }));
+  return readMarks(untagged, { hasEscapes: true });
+}
+
 /** GM karaoke (RP-017 and RP-026): a syllable in each lyric event, and CR or LF after a line. */
 export const gmKaraoke: Dialect = {
   format: 'gm_karaoke',
@@ -24,12 +30,8 @@ export const gmKaraoke: Dialect = {
     return CHARSETS.find(([sign]) => opening.some(({ raw }) => sign.test(raw)))?.[1];
   },
 
-  voices: ({ streams }) =>
-    streamsOfKind(streams, 'lyrics').map(({ events }) => {
-      if (!events.some(hasTag)) return readMarks(events, {});
-      const untagged = events.map(({ tick, text }) => ({ tick, text: text.replace(TAG, '') }));
-      return readMarks(untagged, { hasEscapes: true });
-    }),
+  words: ({ streams }) =>
+    streamsOfKind(streams, 'lyrics').map(({ events }) => ({ voice: voiceOf(events) })),
 
   names({ streams }) {
     const tags = eventsStarting(streams, 'lyrics', '{')

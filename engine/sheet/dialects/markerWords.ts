@@ -10,9 +10,9 @@ const BREAK = /^[/\\]|^[\r\n]+$/;
 
 /** Syllables that an editor saved as markers. */
 export const markerWords: Dialect = {
-  voices: ({ streams }) =>
+  words: ({ streams }) =>
     streamsOfKind(streams, 'marker')
       .filter(({ events }) => events.length >= MIN_EVENTS)
       .filter(({ events }) => countOf(events, ({ text }) => BREAK.test(text)) >= MIN_BREAKS)
-      .map(({ events }) => readMarks(events, { isMarked: true })),
+      .map(({ events }) => ({ voice: readMarks(events, { isMarked: true }) })),
 };

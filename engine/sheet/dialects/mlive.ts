@@ -47,7 +47,7 @@ export const mlive: Dialect = {
     return [{ marks, usualLead: 1 }];
   },
 
-  voices: source => [followCursor(selectedLines(source), source.midi)],
+  words: source => [{ voice: followCursor(selectedLines(source), source.midi) }],
 
   // The first page is a title card.
   names(source) {

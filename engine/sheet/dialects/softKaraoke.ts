@@ -21,12 +21,12 @@ function holdsWords(events: TextEvent[], hasHeader: boolean): boolean {
 export const softKaraoke: Dialect = {
   format: 'kar',
 
-  voices({ streams }) {
+  words({ streams }) {
     const hasHeader = eventsStarting(streams, 'text', '@').some(({ text }) => /^@[KTL]/.test(text));
     return streamsOfKind(streams, 'text')
       .map(({ events }) => events.filter(({ text }) => text[0] !== '@' && text[0] !== '%'))
       .filter(events => holdsWords(events, hasHeader))
-      .map(events => readMarks(events, { isMarked: true }));
+      .map(events => ({ voice: readMarks(events, { isMarked: true }) }));
   },
 
   names({ streams }) {

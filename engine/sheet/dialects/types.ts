@@ -16,6 +16,12 @@ export interface ChordTrack {
 /** One copy of the words, free of the dialect's control characters; "\n" breaks a line. */
 export type Voice = Syllable[];
 
+export interface WordTrack {
+  voice: Voice;
+  /** The stream that held the words, which no later dialect then reads. */
+  stream?: TextStream;
+}
+
 export interface Names {
   title?: string;
   artist?: string | null;
@@ -28,7 +34,7 @@ export interface Dialect {
   /** A label for `TextDecoder`, from streams that are not yet decoded. */
   charset?(streams: TextStream[]): string | undefined;
   chords?(source: Source): ChordTrack[];
-  voices?(source: Source): Voice[];
+  words?(source: Source): WordTrack[];
   names?(source: Source): Names;
   /** The channels (1 to 16) that the file names as its melody, best first. */
   melodyChannels?(source: Source): number[];

@@ -29,8 +29,8 @@ const withoutReading = (name?: string) => name?.replace(/[(（][\u3040-\u30ff\s]
 function voiceOf({ events }: TextStream, streams: TextStream[]): Voice {
   const singers = eventsStarting(streams, 'cuePoint', '&').sort(byTick);
   const isSung = (tick: number) => lastUpTo(singers, tick, tickOf)?.text !== NOT_SUNG;
-  // A lone "%" offers a break to small screens. In Japanese, brackets hold a reading, and plain
-  // spaces make room for it.
+  // "%" offers a break to small screens. In Japanese, brackets hold a reading, and plain spaces
+  // make room for it.
   const hidden = isJapanese(streams) ? /%|\([^)]*\)|^ +$/g : /%/g;
   const pieces = events.map(({ tick, text }) => ({
     tick,
@@ -48,11 +48,11 @@ export const xf: Dialect = {
 
   chords: source => [{ marks: yamahaChords(messagesOf(source, 'sequencerSpecific', CHORD)) }],
 
-  voices({ streams }) {
+  words({ streams }) {
     const hasHeader = lyricsHeader(streams).length > 0;
     return streamsOfKind(streams, 'lyrics')
       .filter(({ track }) => hasHeader || track === 'XFKM')
-      .map(stream => voiceOf(stream, streams));
+      .map(stream => ({ stream, voice: voiceOf(stream, streams) }));
   },
 
   names({ streams }) {

@@ -29,12 +29,15 @@ const NOTE_WEIGHTS = {
 /** A signature stands if its key fits at least this well, against the best of all keys. */
 const AGREEMENT = { chords: 0.85, notes: 0.92 };
 
+const MIN_ONE_KEY_FIT = 0.85;
+const OPENING_CHORDS = 24;
+
 const modeOf = (key: Key) => (key.minor ? 'inMinor' : 'inMajor');
 
 /** The file's signature where its music agrees; otherwise from the chords, else from the notes. */
 export function findKey(midi: MidiSong, marks: ChordMark[]): Key {
   const chords = marks.filter(mark => !isNoChord(mark));
-  const fit = chords.length > 0 ? chordFit(chords) : noteFit(midi);
+  const fit = chords.length > 0 ? chordFit(homeChords(chords)) : noteFit(midi);
   const best = bestOf(KEYS, fit)!;
   const signed = bestOf(signedKeys(midi), fit);
   const agreement = chords.length > 0 ? AGREEMENT.chords : AGREEMENT.notes;
@@ -48,6 +51,12 @@ function signedKeys(midi: MidiSong): Key[] {
   if (!opening || Math.abs(opening.key) > 7 || opening.scale > 1) return [];
   if (opening.scale === 1) return [keyOfSignature(opening.key, true)];
   return opening.key === 0 ? [] : [false, true].map(minor => keyOfSignature(opening.key, minor));
+}
+
+/** No one key holds the chords of a medley or of a song that modulates; its key is where it starts. */
+function homeChords(chords: ChordMark[]): ChordMark[] {
+  const fit = chordFit(chords);
+  return fit(bestOf(KEYS, fit)!) >= MIN_ONE_KEY_FIT ? chords : chords.slice(0, OPENING_CHORDS);
 }
 
 function chordFit(chords: ChordMark[]): (key: Key) => number {

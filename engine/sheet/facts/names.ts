@@ -13,8 +13,11 @@ const DEFAULT_NAME =
   'soft|karaoke|new|song|seq(uence)?|track|trk|tk|traccia|spur|piste|pista|staff|tempo|master|' +
   'conductor|control|setup|system|sysex|specials|marker|midi|file|export|default|winjammer|demo|' +
   'gm|gs|xg|reset';
-/** A name made only of a sequencer's defaults and the names of instruments. */
-const PLACEHOLDER = new RegExp(`^(?:${PART}|${DEFAULT_NAME}|[\\s\\d()[\\]<>*#?.,:_=-])*$`, 'i');
+/** A track's name that is made only of a sequencer's defaults and the names of instruments. */
+const PART_NAME = new RegExp(`^(?:${PART}|${DEFAULT_NAME}|[\\s\\d()[\\]<>*#?.,:_=-])*$`, 'i');
+/** Where a file declares a title, "Solo" or "New Song" may be the real one; these never are. */
+const PLACEHOLDER =
+  /^[\s!-@]{0,2}$|^[\s!-/:-@]*$|^\W*(untitled|unknown|title|artist|soft karaoke|words|melody|piano|bass|drums|tempo|track)[\s!-@]*$/i;
 const LABEL = /^(title|titre|titolo|titel|song|artist[ae]?|interprete|performer|by)\s*:\s*/i;
 const CREDIT_TAIL = /\s*[-(,;]\s*\(?(kar|seq|s[iy]nch?ro|midi|transcribed|composed)\w*\b.*$/i;
 const EXTENSION = /\.(midi?|kar|rmi)$/i;
@@ -43,10 +46,8 @@ const MAX_NAME_LENGTH = 120;
 const cleanAll = (names: (string | null | undefined)[]) =>
   names.map(name => clean(name?.slice(0, MAX_NAME_LENGTH)));
 
-/** Numbers are names too ("1999", "883"), but a lone digit or two is a track's number. */
-const isPlaceholder = (name: string) => PLACEHOLDER.test(name) && !/^\d{3,4}$/.test(name);
-const isTitle = (name: string) => !isPlaceholder(name) && !isNotice(name);
-const isArtist = (name: string) => !isPlaceholder(name) && !isCredit(name);
+const isTitle = (name: string) => !PLACEHOLDER.test(name) && !isNotice(name);
+const isArtist = (name: string) => !PLACEHOLDER.test(name) && !isCredit(name);
 
 /** A file named "Artist - Title.mid" gives both. */
 export function namesInFileName(fileName: string): Names & { title: string } {
@@ -56,11 +57,19 @@ export function namesInFileName(fileName: string): Names & { title: string } {
   return /^\d{1,2}$/.test(artist) ? { title } : { title, artist };
 }
 
+/** Padding parts a title from its artist, or from the short file name that Solton puts first. */
+function columnsOf(name: string): string[] {
+  const [first = '', second = ''] = cleanAll(name.trim().split(/\s{4,}(?![\s;])/));
+  const isShortName = first.length <= 8 && lettersOf(second).startsWith(lettersOf(first));
+  return second && isShortName ? [second] : [first, second];
+}
+
 /** The first track's name is the song's, unless that track is one player's part among others. */
 export function namesInFirstTrack({ midi, streams }: Source, fileName: string): Names {
   if (midi.trackHasNotes.length > 1 && midi.trackHasNotes[0]) return {};
   const name = streamsOfKind(streams, 'trackName').find(({ track }) => track === 0)?.events[0];
-  const [title = ''] = cleanAll([name?.text]);
+  const [title = '', artist] = columnsOf(name?.text ?? '');
+  if (PART_NAME.test(title)) return {};
 
   // The file's name is the better one if this is only its start, or holds the artist as well.
   const filed = namesInFileName(fileName);
@@ -70,8 +79,8 @@ export function namesInFirstTrack({ midi, streams }: Source, fileName: string): 
   const holdsBoth =
     filed.artist && own.includes(filedTitle) && own.includes(lettersOf(filed.artist));
   if (isCutShort || holdsBoth) return {};
-  const [, quoted, artist] = /^"(.+)" (?:by|-) (.+)$/.exec(title) ?? [];
-  return quoted ? { title: quoted, artist } : { title };
+  const [, quoted, performer] = /^"(.+)" (?:by|-) (.+)$/.exec(title) ?? [];
+  return quoted ? { title: quoted, artist: performer } : { title, artist };
 }
 
 /** Takes the first real title and the first real artist, with the file's name as the last resort. */

@@ -27,7 +27,10 @@ interface Placed {
   isEarly: boolean;
   /** It stands outside the singing: early, off a known melody, or cut off by a long rest. */
   isOutside: boolean;
+  /** A long rest comes within a few lines. */
   isSetApart: boolean;
+  /** It is the file's only line. */
+  isAlone: boolean;
   recurs: boolean;
 }
 
@@ -52,6 +55,7 @@ type Sign = (line: Placed, previous: string | null, names: Names) => boolean;
 const opensSong: Sign = (line, previous, { title, artist }) => {
   const { text, isEarly, isOutside, isSetApart, recurs } = line;
   if (isIntroCaption(text)) return true;
+  if (line.isAlone) return false;
   if (isCredit(text) || isQuotedTitle(text)) return isOutside || previous !== null;
   if (isNameIn(text, artist)) return isOutside;
   // Many songs open by singing their title.
@@ -63,8 +67,8 @@ const opensSong: Sign = (line, previous, { title, artist }) => {
   );
 };
 
-const closesSong: Sign = ({ text, isOutside, isSetApart, recurs }, _, { artist }) =>
-  (isOutside && isCredit(text)) ||
+const closesSong: Sign = ({ text, isOutside, isSetApart, isAlone, recurs }, _, { artist }) =>
+  (isOutside && !isAlone && isCredit(text)) ||
   (isSetApart && !recurs && (isSignOff(text) || isNameIn(text, artist)));
 
 /** How many lines, from the first given, run up to the last that shows a sign of being a credit. */
@@ -113,6 +117,7 @@ function placed(lines: TimedText[], at: number, song: Song): Placed {
     isEarly,
     isOutside: isEarly || isSetApart || melody !== null,
     isSetApart,
+    isAlone: lines.length === 1,
     get recurs() {
       return lines.some(other => other !== line && isSameWording(other.text, line.text));
     },

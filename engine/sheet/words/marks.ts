@@ -9,7 +9,7 @@ interface Conventions {
   hasEscapes?: boolean;
 }
 
-const ANY_MARK = /[/\\<>^\r&]/;
+const ANY_MARK = /[/\\<>^\r&%]/;
 const SLASH_AT_EDGE = /^\s*[/\\]+|[/\\]+\s*$/g;
 /** Left by web scripts that the file has passed through. */
 const ESCAPED_APOSTROPHE = /.\\'/;
@@ -33,6 +33,7 @@ export function readMarks(events: Syllable[], { isMarked, hasEscapes }: Conventi
     return plain
       .replace(/^\n?</, '\n')
       .replace(/^(\n?)>+/, '$1')
+      .replace(/^%[-+]?/, '')
       .replace(/[\\^]/g, ' ');
   }
 

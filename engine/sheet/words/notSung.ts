@@ -15,11 +15,12 @@ const NOTICE = anyOf(
 
 /** Words that mark a credit at a song's start or end, but could be sung in the middle of it. */
 const CREDIT = anyOf(
-  /\bby ?:|^\W*by\.? |\w by\. |karaok|\bmidi|\blyr(ics?|x)\b|\bwords ?[&/]|\bsongwriter/,
+  /\bby ?:|^\W*by\.? |\w by\. |karaok|\bmidi|\bwords ?[&/]|\bsongwriter/,
+  /\blyr(ics?|x)\W*(:|&|\/|and music|enter|s[iy]nc)|(&|\/|music\W+\w+)\W*lyrics\b/,
   /\b(sung|words|music|written|performed|made|s[iy]n?ch?ro) by\b|\bpresent(s|a):/,
   /\bpublishing|\bedition|\bedizion|^ed[.:] |\bsiae\b|\brecords\W*$|\bproductions?\b/,
   /\b(sincroni|sequen[cz]|arreglo|letra\b|durata \d)|\b(paroles|musique|musica|testo) ?:/,
-  /\b(key|capo|tempo|title|artist|singer) ?:|\bkey [a-g][#b]?m?( capo|\W*$)/,
+  /\b(key|capo|tempo|title|artist|singer) ?:|\bkey ([b-g][#b]?m?\b|a[#b]?m?( capo|\W*$))/,
   /(?<!\b(in|of|en|nel|del|since) )\b(19|20)\d\d\b|\d{6}|transmission of|don.?t copy/,
 );
 

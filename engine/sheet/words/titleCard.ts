@@ -3,7 +3,7 @@ import { lettersOf } from './letters';
 
 /** A title in quotes, with at most a name beside it: sung speech has small words around it. */
 const QUOTED_TITLE = /^([^a-z"]*)"\s*([^"]+?)\s*"\s*((?:[(A-Z\d][^"]*)?)$/;
-const BRACKETED = /^\W*?[(<[]\s*(.+?)\s*[)>\]]\W*$/;
+const BRACKETED = /^\W{0,3}?[(<[]\s*(.+?)\s*[)>\]]\W{0,3}$/;
 
 export const isQuotedTitle = (line: string) => QUOTED_TITLE.test(line);
 export const isBracketed = (line: string) => BRACKETED.test(line);
