@@ -12,7 +12,7 @@ const DEFAULT_NAME =
   'untitled|unnamed|unknown|no ?name|senza titolo|sans titre|sin t.tulo|unbenannt|title|artist|' +
   'soft|karaoke|new|song|seq(uence)?|track|trk|tk|traccia|spur|piste|pista|staff|tempo|master|' +
   'conductor|control|setup|system|sysex|specials|marker|midi|file|export|default|winjammer|demo|' +
-  'gm|gs|xg|reset';
+  'gm|gs|xg|reset|intro';
 /** A track's name that is made only of a sequencer's defaults and the names of instruments. */
 const PART_NAME = new RegExp(`^(?:${PART}|${DEFAULT_NAME}|[\\s\\d()[\\]<>*#?.,:_=-])*$`, 'i');
 /** Where a file declares a title, "Solo" or "New Song" may be the real one; these never are. */

@@ -19,7 +19,7 @@ const CREDIT = anyOf(
   /\blyr(ics?|x)\W*(:|&|\/|and music|enter|s[iy]nc)|(&|\/|music\W+\w+)\W*lyrics\b/,
   /\b(sung|words|music|written|performed|made|s[iy]n?ch?ro) by\b|\bpresent(s|a):/,
   /\bpublishing|\bedition|\bedizion|^ed[.:] |\bsiae\b|\brecords\W*$|\bproductions?\b/,
-  /\b(sincroni|sequen[cz]|arreglo|letra\b|durata \d)|\b(paroles|musique|musica|testo) ?:/,
+  /\b(sincroni|sequen[cz]|arreglo|letra\b|durata \d)|\b(paroles|musique|musica?|testo) ?:|^\W*(kar|seq)\b/,
   /\b(key|capo|tempo|title|artist|singer) ?:|\bkey ([b-g][#b]?m?\b|a[#b]?m?( capo|\W*$))/,
   /(?<!\b(in|of|en|nel|del|since) )\b(19|20)\d\d\b|\d{6}|transmission of|don.?t copy/,
 );
@@ -27,8 +27,8 @@ const CREDIT = anyOf(
 const SECTION =
   'intro(duction|duzione)?|outro|verse|chorus|bridge|refrain|reprise|couplet|ritornello|strofa|' +
   'coda|ending|(musical )?interlude|i?n?strumenta+le?|instr?|fade out|' +
-  '(guitar|piano|sax|organ|drum|bass) solo';
-const CAPTION = new RegExp(`^[\\W\\d]*(${SECTION})[\\W\\d]*$`, 'i');
+  'orchestra|(guitar|piano|sax|organ|drum|bass|fiddle|violin|flute)[ /]solo';
+const CAPTION = new RegExp(`^[\\W\\d]*(${SECTION})[\\W\\d]*((x|bars)[\\W\\d]*)?$`, 'i');
 /** These are sung words too, so they are captions only in brackets. */
 const BRACKETED_CAPTION = /^[[(<]\s*(solo|assolo|break|musica?|end|fine|guitar|piano|sax)\W*$/i;
 
