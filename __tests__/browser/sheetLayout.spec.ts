@@ -76,3 +76,14 @@ test('an upright phone gives the sheet at least 55% of its height', async ({ app
     await expect.poll(share).toBeGreaterThanOrEqual(0.55);
   }
 });
+
+test('the measure notices chords that are out of place', async ({ app }) => {
+  const song = awkwardSong();
+  await app.launch();
+  await openBuilt(app, song);
+  await app.page.addStyleTag({ content: '[data-testid="chord"] { translate: -15px 12px }' });
+  const { misalignments, faults } = await measureSheet(app.page, song.lines);
+  expect(Math.min(...misalignments)).toBeGreaterThan(2);
+  expect(faults.join()).toMatch(/overlaps/);
+  expect(faults.join()).toMatch(/cut off/);
+});

@@ -62,7 +62,7 @@ const ScrollingSheet = memo(function ScrollingSheetView(props: ScrollingProps) {
       showsVerticalScrollIndicator={false}
       scrollsToTop={false}
       // The room below lets the last line ride as high as the others.
-      contentContainerStyle={{ height: layout.height + 0.7 * height }}
+      contentContainerStyle={{ height: layout.height + 0.8 * height }}
       {...scrollProps}
     >
       {currentLine && (

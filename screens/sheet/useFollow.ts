@@ -66,7 +66,14 @@ export function useFollow({ layout, target, viewHeight, clock }: Options) {
   }, [layout, target, isAway, viewHeight]);
 
   // Play and a seek bring the sheet back at once. A stopped song can be read at leisure.
-  useEffect(() => clock.subscribe(() => now.held || setAwayAt(null)), [clock, now]);
+  useEffect(
+    () =>
+      clock.subscribe(() => {
+        now.held = false;
+        setAwayAt(null);
+      }),
+    [clock, now],
+  );
   useEffect(() => () => clearTimeout(timer.current), []);
 
   function waitToReturn() {
