@@ -3,6 +3,9 @@ import type { Connection, SqlValue } from '../platform/connection';
 /** Runs one statement. Values always go in as parameters. */
 export type Query = <Row>(sql: string, ...parameters: SqlValue[]) => Promise<Row[]>;
 
+/** `more` is true for one of a long run of writes, which a screen need not follow one by one. */
+export type CommitListener = (more: boolean) => void;
+
 function explain(error: Error): never {
   throw /SQLITE_FULL|disk is full/.test(error.message)
     ? new Error('The storage on this device is full.')
@@ -12,7 +15,7 @@ function explain(error: Error): never {
 /** Gives callers the one connection in turn, so that no read sees half of a transaction. */
 export class Database {
   private lastTurn: Promise<unknown> = Promise.resolve();
-  private readonly listeners: (() => void)[] = [];
+  private readonly listeners: CommitListener[] = [];
 
   constructor(private readonly connection: Connection) {}
 
@@ -24,13 +27,16 @@ export class Database {
   }
 
   // op-sqlite's own `transaction` commits synchronously, which would stall a playing song.
-  transaction<Result>(work: (query: Query) => Promise<Result>): Promise<Result> {
+  transaction<Result>(
+    work: (query: Query) => Promise<Result>,
+    { more = false } = {},
+  ): Promise<Result> {
     return this.inTurn(async () => {
       await this.run('BEGIN IMMEDIATE');
       try {
         const result = await work(this.run);
         await this.run('COMMIT');
-        this.listeners.forEach(listener => listener());
+        this.listeners.forEach(listener => listener(more));
         return result;
       } catch (error) {
         // After some failures, such as a full disk, SQLite has rolled back already.
@@ -40,7 +46,7 @@ export class Database {
     });
   }
 
-  onCommit(listener: () => void) {
+  onCommit(listener: CommitListener) {
     this.listeners.push(listener);
   }
 

@@ -87,12 +87,15 @@ export function fileStore(database: Database) {
 
     /** `restore` brings back songs that the user had removed. */
     record: (sourceId: string, findings: Finding[], restore: boolean) =>
-      database.transaction(async query => {
-        for (const finding of findings) {
-          if ('hash' in finding) await recordSong(query, sourceId, finding, restore);
-          await recordFile(query, sourceId, finding);
-        }
-      }),
+      database.transaction(
+        async query => {
+          for (const finding of findings) {
+            if ('hash' in finding) await recordSong(query, sourceId, finding, restore);
+            await recordFile(query, sourceId, finding);
+          }
+        },
+        { more: true },
+      ),
 
     forget: (sourceId: string, path: string) =>
       database.transaction(query => forgetFiles(query, sourceId, [path])),

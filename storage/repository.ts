@@ -1,5 +1,5 @@
 import { connect } from '../platform/database';
-import { Database } from './database';
+import { Database, type CommitListener } from './database';
 import { fileStore } from './files';
 import { songListing } from './listing';
 import { migrate } from './schema';
@@ -31,7 +31,7 @@ export async function openRepository() {
     sources: sourceStore(database),
     files: fileStore(database),
     setLists: setListStore(database),
-    onWrite: (listener: () => void) => database.onCommit(listener),
+    onWrite: (listener: CommitListener) => database.onCommit(listener),
   };
 }
 

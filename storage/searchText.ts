@@ -35,5 +35,5 @@ export function searchTextOf(text: string): string {
 export function sortKeyOf(text: string): string {
   return wordsOf(text)
     .join(' ')
-    .replace(/\d+/g, digits => digits.padStart(6, '0'));
+    .replace(/\d+/g, digits => digits.padStart(10, '0'));
 }

@@ -54,8 +54,8 @@ export function sourceStore(database: Database) {
     async summaries(): Promise<SourceSummary[]> {
       const rows = await database.read<Stored<SourceSummary>>(
         `SELECT ${SOURCE},
-          (SELECT count(DISTINCT hash) FROM files JOIN songs ON fileHash = hash
-            WHERE files.sourceId = sources.id AND NOT removed) AS songCount,
+          (SELECT count(DISTINCT hash) FROM files WHERE sourceId = sources.id
+            AND hash NOT IN (SELECT fileHash FROM songs WHERE removed)) AS songCount,
           (SELECT count(*) FROM files
             WHERE sourceId = sources.id AND refusal IS NOT NULL) AS refusedCount
         FROM sources ORDER BY rowid`,

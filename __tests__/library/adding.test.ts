@@ -164,3 +164,9 @@ describe('scanning a folder', () => {
     expect(await rig.titles()).toEqual(['Dropped']);
   });
 });
+
+test('the list shows picked songs as soon as they are reported added', async () => {
+  const before = rig.library.revision.get();
+  await rig.pickFiles({ 'a.mid': song('A') });
+  expect(rig.library.revision.get()).toBe(before + 1);
+});

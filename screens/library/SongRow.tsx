@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Caption } from '../../controls/Caption';
 import { Icon } from '../../controls/Icon';
 import { ListRow } from '../../controls/ListRow';
+import { usePalette } from '../../controls/palette';
 import { keyName, parseKey } from '../../engine/music/keys';
 import type { Notation } from '../../engine/music/types';
 import type { SongFormat } from '../../engine/sheet/types';
@@ -30,13 +31,14 @@ interface Props {
 }
 
 function Row({ song, notation, height, onOpen, onEdit }: Props) {
+  const borderColor = usePalette().surface;
   const offline = song.availability === 'offline';
   return (
     <ListRow
       testID="song-row"
       onPress={() => onOpen(song.id)}
       onLongPress={() => onEdit(song)}
-      style={{ height, opacity: offline ? OFFLINE_OPACITY : 1 }}
+      style={[styles.row, { height, borderColor, opacity: offline ? OFFLINE_OPACITY : 1 }]}
     >
       <View style={styles.line}>
         <Caption kind="rowTitle" numberOfLines={1} style={styles.name}>
@@ -70,6 +72,8 @@ function Row({ song, notation, height, onOpen, onEdit }: Props) {
 export const SongRow = memo(Row);
 
 const styles = StyleSheet.create({
+  // On a tablet the tempo and key stand far from their title.
+  row: { borderBottomWidth: StyleSheet.hairlineWidth },
   line: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 4 },
   name: { flex: 1, textAlign: 'left' },
 });

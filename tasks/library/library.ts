@@ -1,10 +1,10 @@
 import type { Repository } from '../../storage/repository';
 import type { Notices } from '../notices';
-import { Observable, type Observed } from '../observable';
 import type { Shares } from '../shares';
 import { songLoader } from './loadSong';
 import { Pacer } from './pacer';
 import { Reach } from './reach';
+import { followWrites } from './revision';
 import { installSamples } from './samples';
 import { Scanner } from './scanner';
 import { SongList } from './songList';
@@ -25,12 +25,9 @@ export async function openLibrary({ repository, notices, shares }: Parts) {
   const workshop = { repository, pacer, reach: new Reach(repository.sources, shares, notices) };
   const scanner = new Scanner(workshop, notices);
   const list = new SongList(repository.listing);
-  const revision = new Observable(0);
+  const revision = followWrites(repository, scanner.busy);
+  revision.subscribe(() => list.refresh());
 
-  repository.onWrite(() => {
-    revision.set(revision.get() + 1);
-    void list.refresh();
-  });
   await list.refresh();
   const samples = notices.attempt('The sample songs could not be added', () =>
     installSamples(repository),
@@ -39,8 +36,8 @@ export async function openLibrary({ repository, notices, shares }: Parts) {
   if (list.listing.get()?.rows.length === 0) await samples.then(() => list.refresh());
 
   return {
-    /** Changes with every write, to songs, sources or set lists. */
-    revision: revision as Observed<number>,
+    /** Changes after any write to songs, sources or set lists. */
+    revision,
     list,
     songs: repository.songs,
     setLists: repository.setLists,

@@ -4,7 +4,7 @@ import { Observable } from '../observable';
 import { Search, type SongQuery } from './search';
 
 /** Songs are fetched this far each side of the top of the screen. */
-const REACH = 80;
+const REACH = 60;
 
 export interface Listing {
   /** What these rows answer. */
