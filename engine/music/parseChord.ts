@@ -43,17 +43,20 @@ export function parseChord(name: string, noteNames: NoteNames = 'letters'): Chor
   const match = text.length <= LONGEST_NAME && pattern.exec(text);
   if (!match) return null;
   const [, root = '', rootSign, middle = '', bass, bassSign, end = ''] = match;
-  const pitchOf = (note: string, sign?: string) =>
-    pitchClass(pitches.get(note.toUpperCase())! + (sign === '#' ? 1 : sign ? -1 : 0));
-
   const suffix = middle + end;
-  const bassPitch = bass ? pitchOf(bass, bassSign) : null;
+  const bassPitch = bass ? pitchIn(pitches, bass, bassSign) : null;
   // Some programs give minor chords a small letter; any other small letter is just a letter.
   const isRootClear = !/^[a-g]$/.test(root) || /^[mø]|^o/.test(suffix);
+  const isKnown = KNOWN_SUFFIX.test(suffix);
+  const quality = isKnown ? normalQuality(suffix) : suffix.trim();
   return {
-    chord: chordOf(pitchOf(root, rootSign), normalQuality(suffix), bassPitch),
-    isWhole: isRootClear && KNOWN_SUFFIX.test(suffix),
+    chord: chordOf(pitchIn(pitches, root, rootSign), quality, bassPitch),
+    isWhole: isRootClear && isKnown,
   };
+}
+
+function pitchIn(pitches: Map<string, number>, note: string, sign?: string): number {
+  return pitchClass(pitches.get(note.toUpperCase())! + (sign === '#' ? 1 : sign ? -1 : 0));
 }
 
 /**

@@ -23,7 +23,12 @@ export function songDecoder(declared: string | undefined, texts: string[]): Deco
     if (!NOT_ASCII.test(joined)) return raws.map(raw => raw.replace(NUL, ''));
     charset ??= detect([...texts, joined]);
     const decoder = new TextDecoder(charset);
-    return raws.map(raw => decoder.decode(bytesOf(raw), { stream: true }).replace(NUL, ''));
+    const bytes = bytesOf(joined);
+    let end = 0;
+    return raws.map(({ length }) => {
+      const part = bytes.subarray(end, (end += length));
+      return decoder.decode(part, { stream: true }).replace(NUL, '');
+    });
   };
 }
 

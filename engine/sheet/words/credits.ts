@@ -118,8 +118,6 @@ function placed(lines: TimedText[], at: number, song: Song): Placed {
     isOutside: isEarly || isSetApart || melody !== null,
     isSetApart,
     isAlone: lines.length === 1,
-    get recurs() {
-      return lines.some(other => other !== line && isSameWording(other.text, line.text));
-    },
+    recurs: lines.some(other => other !== line && isSameWording(other.text, line.text)),
   };
 }

@@ -20,5 +20,6 @@ export const wordCount = (text: string) => text.match(/\S+/g)?.length ?? 0;
 
 /** The same words, whatever the capitals and a little punctuation. */
 export function isSameWording(a: string, b: string): boolean {
-  return Math.abs(a.length - b.length) <= 4 && lettersOf(a) === lettersOf(b);
+  const isAlike = Math.abs(a.length - b.length) <= 4 && a[1]?.toLowerCase() === b[1]?.toLowerCase();
+  return isAlike && lettersOf(a) === lettersOf(b);
 }

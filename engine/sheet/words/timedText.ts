@@ -7,11 +7,13 @@ export interface TimedText {
 }
 
 export function joinPieces(pieces: Syllable[]): TimedText {
-  const ticks: number[] = [];
-  for (const { tick, text } of pieces) {
-    for (let i = 0; i < text.length; i++) ticks.push(tick);
-  }
-  return { text: pieces.map(piece => piece.text).join(''), ticks };
+  const text = pieces.map(piece => piece.text).join('');
+  const ticks = new Array<number>(text.length);
+  let at = 0;
+  pieces.forEach(piece => {
+    for (const end = at + piece.text.length; at < end; at++) ticks[at] = piece.tick;
+  });
+  return { text, ticks };
 }
 
 export function slice({ text, ticks }: TimedText, from: number, to?: number): TimedText {
