@@ -33,9 +33,13 @@ export async function startServices() {
   ]);
 
   const isPlaying = new Observable(false);
-  isPlaying.subscribe(() => library.setPlaying(isPlaying.get()));
   const midiAccess = openMidiAccess(midiPorts, settings, notices);
   const midiOutput = openMidiOutput(midiAccess, settings, notices, isPlaying);
+  for (const changing of [isPlaying, midiOutput.current]) {
+    changing.subscribe(() =>
+      library.setPlaying(isPlaying.get(), midiOutput.current.get() !== null),
+    );
+  }
   const audio = openAudio();
   const soundBank = new SoundBank(audio.context, banks, settings, notices);
   const player = new Player({
