@@ -31,8 +31,8 @@ export function readDialects(midi: MidiSong): Findings {
   );
   const words = DIALECTS.map(dialect => {
     const tracks = (dialect.words?.(unread) ?? []).filter(track => track.voice.length > 0);
-    const streams = unread.streams.filter(stream => !tracks.some(track => track.stream === stream));
-    unread = { ...unread, streams };
+    const read = new Set(tracks.map(track => track.stream));
+    unread = { ...unread, streams: unread.streams.filter(stream => !read.has(stream)) };
     return tracks;
   });
 
