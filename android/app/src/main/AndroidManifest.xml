@@ -15,11 +15,12 @@
     android:allowBackup="false"
     android:dataExtractionRules="@xml/data_extraction_rules"
     android:theme="@style/AppTheme">
-    <!-- Plugging in a keyboard or a display must not restart the activity in the middle of a song. -->
+    <!-- Plugging in a keyboard or a display must not restart the activity in the middle of a song.
+         With singleTask, coming back from a banking app would close Play's purchase sheet. -->
     <activity
       android:name=".MainActivity"
       android:configChanges="keyboard|keyboardHidden|navigation|orientation|screenSize|screenLayout|uiMode|smallestScreenSize|density|assetsPaths"
-      android:launchMode="singleTask"
+      android:launchMode="singleTop"
       android:windowSoftInputMode="adjustResize"
       android:theme="@style/LaunchTheme"
       android:exported="true">
