@@ -5,7 +5,7 @@ import { DrumTracker } from './drums';
 import { checkMidiSize } from './limits';
 import { playable } from './playable';
 import { runParser } from './runParser';
-import { byTick, joined, tickOf } from './search';
+import { byTick, joined, lastUpTo, tickOf } from './search';
 import { Survey } from './survey';
 import { metricalTempo, smpteTempo } from './tempo';
 import type { MidiSong, TempoMap, TimedEvent } from './types';
@@ -77,11 +77,14 @@ function timeBase(header: MidiHeader, signatures: TimedEvent[]) {
 
 /** The last note before a silence that only a garbled time can explain, if there is one. */
 function breakIn({ notes, lastHeard }: Survey, tempo: TempoMap): number | undefined {
-  if (tempo.msAt(lastHeard) < MAX_SILENCE_MS) return undefined;
-  const onsets = joined(notes).sort(byTick).map(tickOf);
-  return onsets.find(
-    (tick, i) => tempo.msAt(onsets[i + 1] ?? lastHeard) - tempo.msAt(tick) > MAX_SILENCE_MS,
-  );
+  let reached = Math.min(...notes.map(channel => channel[0]?.tick ?? Infinity));
+  for (;;) {
+    const horizon = tempo.tickAt(tempo.msAt(reached) + MAX_SILENCE_MS);
+    if (horizon >= lastHeard) return undefined;
+    const next = Math.max(...notes.map(channel => lastUpTo(channel, horizon, tickOf)?.tick ?? 0));
+    if (next <= reached) return reached;
+    reached = next;
+  }
 }
 
 function endOf(lastHeard: number, { lastTick }: Survey, tempo: TempoMap): number {
