@@ -11,7 +11,7 @@ import {
   StereoPannerNode,
   WaveShaperNode,
 } from 'react-native-audio-api';
-import { TICK_MS, type AudioOutput } from '../engine/synth/context';
+import { REST_AFTER_MS, TICK_MS, type AudioOutput } from '../engine/synth/context';
 import { smoothClock } from '../engine/synth/smoothClock';
 import { synthContext } from '../engine/synth/webAudio';
 import { AudioRoute } from '../modules/audio-route';
@@ -44,7 +44,16 @@ export function openAudio(): AudioOutput {
   AudioManager.setAudioSessionOptions({ iosCategory: 'playback', iosMode: 'default' });
   const audio = new AudioContext();
   const tickListeners = new Set<() => void>();
-  const tick = () => tickListeners.forEach(listener => listener());
+  let restAt = Infinity;
+  let resting = Promise.resolve();
+  const tick = () => {
+    tickListeners.forEach(listener => listener());
+    if (Date.now() < restAt) return;
+    restAt = Infinity;
+    // The reverb would otherwise run on, and keep the app awake in the background.
+    // Should this fail, it only costs battery.
+    resting = audio.suspend().catch(() => {});
+  };
   // Held, because the library drops the callback of a node that has been collected.
   let ticker: AudioBufferSourceNode | undefined;
   const playhead = smoothClock(
@@ -55,11 +64,16 @@ export function openAudio(): AudioOutput {
   return {
     context: synthContext(audio, NODE_CLASSES, playhead),
     async start() {
+      restAt = Infinity;
+      await resting;
       await AudioManager.setAudioSessionActivity(true);
       // On Android this asks for audio focus, which each interruption takes away.
       AudioManager.observeAudioInterruptions(true);
       await audio.resume();
       ticker ??= startAudioTicker(audio, tick);
+    },
+    rest() {
+      if (ticker) restAt = Date.now() + REST_AFTER_MS;
     },
     onTick(listener) {
       const timer = setInterval(listener, TICK_MS);

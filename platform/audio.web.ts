@@ -1,5 +1,5 @@
 /// <reference lib="dom" />
-import { TICK_MS, type AudioOutput } from '../engine/synth/context';
+import { REST_AFTER_MS, TICK_MS, type AudioOutput } from '../engine/synth/context';
 import { smoothClock } from '../engine/synth/smoothClock';
 import { synthContext } from '../engine/synth/webAudio';
 
@@ -17,15 +17,26 @@ export function openAudio(): AudioOutput {
     () => audio.currentTime - (audio.outputLatency || 0),
     () => performance.now() / 1000,
   );
+  let restTimer: number | undefined;
+  let isWanted = false;
   return {
     context: synthContext(audio, window, playhead),
-    start: () => audio.resume(),
+    async start() {
+      window.clearTimeout(restTimer);
+      await audio.resume();
+      isWanted = true;
+    },
+    rest() {
+      isWanted = false;
+      window.clearTimeout(restTimer);
+      restTimer = window.setTimeout(() => audio.suspend(), REST_AFTER_MS);
+    },
     onTick(listener) {
       ticker.addEventListener('message', listener);
       return () => ticker.removeEventListener('message', listener);
     },
     onInterruption(listener) {
-      const check = () => audio.state !== 'running' && listener();
+      const check = () => isWanted && audio.state !== 'running' && listener();
       audio.addEventListener('statechange', check);
       return () => audio.removeEventListener('statechange', check);
     },

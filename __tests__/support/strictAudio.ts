@@ -1,4 +1,4 @@
-import { TICK_MS, type AudioOutput } from '../../engine/synth/context';
+import { REST_AFTER_MS, TICK_MS, type AudioOutput } from '../../engine/synth/context';
 import { synthContext } from '../../engine/synth/webAudio';
 import {
   refuse,
@@ -71,6 +71,7 @@ export class StrictAudio implements AudioOutput {
   readonly context = synthContext(this.engine, strictNodes);
   /** Every voice made so far. */
   voices: StrictPlayer[] = [];
+  private restAt = Infinity;
   private readonly tickListeners = new Set<() => void>();
   private readonly interruptionListeners = new Set<() => void>();
 
@@ -87,6 +88,11 @@ export class StrictAudio implements AudioOutput {
 
   async start() {
     this.engine.isRunning = true;
+    this.restAt = Infinity;
+  }
+
+  rest() {
+    this.restAt = this.engine.currentTime + REST_AFTER_MS / 1000;
   }
 
   onTick(listener: () => void) {
@@ -109,6 +115,7 @@ export class StrictAudio implements AudioOutput {
 
   advance(seconds: number) {
     for (let left = seconds; left > 1e-9; left -= TICK_MS / 1000) {
+      if (this.engine.currentTime >= this.restAt) this.engine.isRunning = false;
       if (this.engine.isRunning) this.engine.render(Math.min(left, TICK_MS / 1000));
       this.tickListeners.forEach(listener => listener());
     }

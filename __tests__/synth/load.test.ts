@@ -61,6 +61,27 @@ test('past the limit, the quietest voice gives way', async () => {
   ]);
 });
 
+test('KEY and the mixer can be worked at length while the output rests', async () => {
+  const { sequencer, run, audio, change } = await onStrictSynth(busySong(1), await sines());
+  sequencer.play();
+  run(0.5);
+  sequencer.stop();
+  audio.rest();
+  run(11);
+  expect(audio.engine.isRunning).toBe(false);
+  for (let step = 0; step < 600; step++) {
+    change({
+      keyOffset: step % 24,
+      mixer: [{ channel: 1, mute: false, solo: false, pan: step % 60 }],
+    });
+    run(0.025);
+  }
+  await audio.start();
+  sequencer.play();
+  run(0.3);
+  expect(audio.sounding.length).toBeGreaterThan(0);
+});
+
 test('the graph does not grow over 200 song changes', async () => {
   const song = (key: number) =>
     midiFile().note(0, key, { length: BAR }).note(BEAT, 38, { channel: 10 }).bytes();

@@ -57,12 +57,16 @@ export interface SynthContext {
 }
 
 export const TICK_MS = 25;
+/** Long enough for the last notes to ring out and be freed. */
+export const REST_AFTER_MS = 10_000;
 
 /** The device's sound output. */
 export interface AudioOutput {
   context: SynthContext;
   /** Takes the audio session and sets the clock running. Await it before every Play. */
   start(): Promise<void>;
+  /** Nothing is playing: unless `start` comes first, the clock stops after `REST_AFTER_MS`. */
+  rest(): void;
   /** About every `TICK_MS`. Returns the way to stop listening, as does `onInterruption`. */
   onTick(listener: () => void): () => void;
   /** A call, another app's audio or a pulled cable. */

@@ -36,7 +36,7 @@ const CHORUS_TAPS = [
   { seconds: 0.017, hertz: 0.79, pan: 0.9 },
   { seconds: 0.024, hertz: 1.13, pan: 0 },
 ];
-const CHORUS_DEPTH = 0.7;
+const CHORUS_DEPTH = 0.5;
 
 /** A swept delay clicks on phones, so fixed delays swell and invert at unlike rates instead. */
 export function chorus(context: SynthContext, input: Gain): SoundNode[] {

@@ -74,6 +74,7 @@ export class Synth implements MidiSink {
     this.silence();
     const sounds = soundsAfter(score, played);
     for (const channel of score.channels) this.openBus(channel);
+    this.master?.setKey(this.keyOffset);
     this.startAt = this.now() + START_DELAY;
     this.closeAt = Infinity;
     for (const channel of score.channels) {
@@ -103,7 +104,8 @@ export class Synth implements MidiSink {
   setKey(keyOffset: number): void {
     if (keyOffset === this.keyOffset) return;
     this.keyOffset = keyOffset;
-    this.master?.setKey(keyOffset);
+    // A context at rest would not work off the commands.
+    if (this.now() < this.closeAt) this.master?.setKey(keyOffset);
     // Should the bank not be readable now, the samples in memory go on serving the new key.
     this.instruments.prepare({ keyOffset }).catch(() => {});
   }
@@ -139,7 +141,6 @@ export class Synth implements MidiSink {
     const { context, budget } = this;
     if (!this.master) {
       this.master = new Master(context);
-      this.master.setKey(this.keyOffset);
       budget.spend(Master.COMMANDS);
     }
     if (this.buses.has(channel)) return;
