@@ -14,7 +14,7 @@ import {
 } from '../support/audioAnalysis';
 import { BAR, BEAT, hex } from '../support/midiBuilder';
 import { LEAD_IN, renderSong, type Rendering } from '../support/renderSong';
-import { rangesOf, soundFont } from '../support/soundFontBuilder';
+import { rangesOf, soundFont, type TestZone } from '../support/soundFontBuilder';
 import { dryFile } from './dryFile';
 
 const SILENT = 1e-6;
@@ -79,6 +79,24 @@ describe('KEY', () => {
     expect(pitchOf(during(mono, 0.6))).toBeCloseTo(57, 1);
   });
 
+  test("later notes take the new key's own sample once it has been read", async () => {
+    const zones = [{ keys: [0, 60] }, { keys: [61, 127], hertz: 880 }] as TestZone[];
+    const { mono } = await renderSong(
+      dryFile()
+        .note(3 * BEAT, 60)
+        .bytes(),
+      {
+        seconds: 1.8,
+        bank: await openBank(rangesOf(soundFont([{ zones }]))),
+        actions: {
+          0: ({ change }) => change({ keyOffset: 2 }),
+          0.2: ({ synth, midi }) => synth.prepare(midi, 2),
+        },
+      },
+    );
+    expect(pitchOf(during(mono, 1.6, 1.7))).toBeCloseTo(74, 1);
+  });
+
   test('does not wait for the disk when the new key needs another sample', async () => {
     const file = rangesOf(soundFont([{ zones: [{ keys: [0, 60] }, { keys: [61, 127] }] }]));
     const { mono } = await renderSong(
@@ -89,9 +107,10 @@ describe('KEY', () => {
         seconds: 1.8,
         bank: await openBank(file),
         actions: {
-          0: ({ change }) => {
+          0: ({ change, synth, midi }) => {
             file.read = () => new Promise(() => {});
             change({ keyOffset: 12 });
+            void synth.prepare(midi, 12);
           },
         },
       },

@@ -24,21 +24,17 @@ interface Run {
 
 /** Plays one song into a sink. Positions are song time in milliseconds, at the written tempo. */
 export class Sequencer {
-  private readonly score: Score;
   private run: Run | null = null;
   private restingMs = 0;
   private limitMs = Infinity;
   private rate = 1;
-  private keyOffset = 0;
-  private strips = OPEN_STRIPS;
+  private settings: { performance: Performance; melodyChannel: number } | null = null;
 
   constructor(
     private readonly midi: MidiSong,
     private sink: MidiSink,
     private readonly onHalt: (why: Halt) => void,
-  ) {
-    this.score = scoreOf(midi);
-  }
+  ) {}
 
   get isPlaying(): boolean {
     return this.run !== null;
@@ -55,8 +51,7 @@ export class Sequencer {
     if (this.restingMs >= this.lastMs) return this.halt();
     const { sink, score, restingMs } = this;
     const fed = countUpTo(score.cues, restingMs - ROUNDING_MS, msOf);
-    sink.setKey(this.keyOffset);
-    sink.setStrips(this.strips);
+    this.applyToSink();
     const start = sink.begin(score, { ms: restingMs, played: fed });
     const clock = new SongClock(start, restingMs, this.rate);
     this.run = { clock, fed, closed: false };
@@ -85,12 +80,10 @@ export class Sequencer {
 
   /** `melodyChannel` is 1 to 16. */
   apply(performance: Performance, melodyChannel: number): void {
-    this.keyOffset = performance.keyOffset;
-    this.strips = stripsFor(performance, melodyChannel, fileChannels(this.midi));
-    this.sink.setKey(this.keyOffset);
-    this.sink.setStrips(this.strips);
+    this.settings = { performance, melodyChannel };
+    if (this.run) this.applyToSink();
     this.setRate(performance.bpm / this.midi.tempo.firstBpm);
-    this.pump();
+    if (this.run) this.pump();
   }
 
   setSink(sink: MidiSink): void {
@@ -122,12 +115,27 @@ export class Sequencer {
     if (run && run.clock.msAt(now) >= this.lastMs) this.halt();
   }
 
+  /** Made on first use, so that opening a song need not wait for it. */
+  private get score(): Score {
+    return scoreOf(this.midi);
+  }
+
   private get lastMs(): number {
     return Math.min(this.limitMs, this.midi.durationMs);
   }
 
   private get isLimited(): boolean {
     return this.limitMs < this.midi.durationMs;
+  }
+
+  private applyToSink(): void {
+    const { settings, sink, midi } = this;
+    sink.setKey(settings?.performance.keyOffset ?? 0);
+    sink.setStrips(
+      settings
+        ? stripsFor(settings.performance, settings.melodyChannel, fileChannels(midi))
+        : OPEN_STRIPS,
+    );
   }
 
   private feed(run: Run, now: number, until: number): void {

@@ -52,7 +52,10 @@ export class Synth implements MidiSink {
     this.voices = new VoicePool(context, this.budget);
   }
 
-  /** Reads the samples that the song needs. Await it before Play. */
+  /**
+   * Reads the samples that the song needs. Await it before Play, and call it again after KEY: until
+   * it is done, the old key's samples play at the new pitch.
+   */
   prepare(midi: MidiSong, keyOffset: number): Promise<void> {
     return this.instruments.prepare({ score: scoreOf(midi), keyOffset });
   }
@@ -74,7 +77,6 @@ export class Synth implements MidiSink {
     this.silence();
     const sounds = soundsAfter(score, played);
     for (const channel of score.channels) this.openBus(channel);
-    this.master?.setKey(this.keyOffset);
     this.startAt = this.now() + START_DELAY;
     this.closeAt = Infinity;
     for (const channel of score.channels) {
@@ -104,10 +106,7 @@ export class Synth implements MidiSink {
   setKey(keyOffset: number): void {
     if (keyOffset === this.keyOffset) return;
     this.keyOffset = keyOffset;
-    // A context at rest would not work off the commands.
-    if (this.now() < this.closeAt) this.master?.setKey(keyOffset);
-    // Should the bank not be readable now, the samples in memory go on serving the new key.
-    this.instruments.prepare({ keyOffset }).catch(() => {});
+    this.master?.setKey(keyOffset);
   }
 
   setStrips(strips: readonly Strip[]): void {
@@ -141,6 +140,7 @@ export class Synth implements MidiSink {
     const { context, budget } = this;
     if (!this.master) {
       this.master = new Master(context);
+      this.master.setKey(this.keyOffset);
       budget.spend(Master.COMMANDS);
     }
     if (this.buses.has(channel)) return;

@@ -9,7 +9,7 @@ const HEADER = 8;
 /** A real bank has under 30. */
 const MAX_CHUNKS = 200;
 
-export const CUT_OFF = 'This SoundFont is cut off: part of the file is missing.';
+const CUT_OFF = 'This SoundFont is cut off: part of the file is missing.';
 export const DAMAGED = 'This SoundFont is damaged and cannot be read.';
 const NOT_A_BANK = 'This is not a SoundFont (.sf2) file: its RIFF header is not valid.';
 
