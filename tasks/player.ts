@@ -10,7 +10,7 @@ import type { Notices } from './notices';
 import { Observable, type Observed } from './observable';
 
 const TRIAL_SHARE = 0.6;
-/** Time for the sheet to be drawn before the song's samples are read. */
+/** Time for the sheet to be drawn before the samples for a new song or key are read. */
 const WARM_UP_AFTER_MS = 200;
 
 export interface Track {
@@ -95,6 +95,7 @@ export class Player {
   stop() {
     this.starting = null;
     this.loaded?.sequencer.stop();
+    this.needs.audio.rest();
     this.needs.isPlaying.set(false);
     this.jumped();
   }

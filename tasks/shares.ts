@@ -11,7 +11,7 @@ export const NEEDS_PHONE_APP = 'Network shares need the phone or tablet app.';
 export class LocalNetworkDenied extends SourceUnreachable {
   constructor() {
     super(
-      "This app may not use the local network. Open the app's page in Settings, allow Local Network, then try again.",
+      "This app may not use the local network. Open the app's page in Settings, allow Local Network (Nearby devices on Android), then try again.",
     );
   }
 }

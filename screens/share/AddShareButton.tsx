@@ -64,7 +64,7 @@ function ShareDialog({ draft }: { draft: Draft }) {
     <Dialog title={TITLE} action={{ text: 'Connect', busy, onPress }} onCancel={close}>
       <TextField label="Host" placeholder="192.168.1.20 or \\host\share" {...field('host')} />
       <TextField label="Share" placeholder="Music" {...field('share')} />
-      <TextField label="User" placeholder="Empty for a guest" {...field('user')} />
+      <TextField label="User" placeholder="Empty, or Guest, for no account" {...field('user')} />
       <TextField
         label="Password"
         secureTextEntry
