@@ -165,7 +165,7 @@ describe('scanning a folder', () => {
   });
 });
 
-test('the list shows picked songs as soon as they are reported added', async () => {
+test('the screens are told of picked songs by the time that the pick is over', async () => {
   const before = rig.library.revision.get();
   await rig.pickFiles({ 'a.mid': song('A') });
   expect(rig.library.revision.get()).toBe(before + 1);
