@@ -1,4 +1,3 @@
-import { File, Paths } from 'expo-file-system';
 import {
   DocumentDirectoryPath,
   exists,
@@ -9,6 +8,7 @@ import {
   type StatResult,
 } from 'react-native-fs';
 import { FileMissing, type FileStat, type WritableSource } from './fileSource';
+import { localFile } from './localFile';
 
 const pathOf = (path: string) => `${DocumentDirectoryPath}/${path}`;
 
@@ -34,10 +34,10 @@ export const appFolder: WritableSource = {
       (await readDir(pathOf(path))).map(item => ({ name: item.name, ...statOf(item) })),
     ),
   stat: path => at(path, async () => statOf(await stat(pathOf(path)))),
-  read: path => at(path, () => new File(Paths.document, path).bytes()),
+  read: path => at(path, () => localFile(pathOf(path)).bytes()),
   async write(name, bytes) {
-    const unfinished = '.copying';
-    await new File(Paths.document, unfinished).write(bytes);
-    await moveFile(pathOf(unfinished), pathOf(name));
+    const unfinished = pathOf('.copying');
+    await localFile(unfinished).write(bytes);
+    await moveFile(unfinished, pathOf(name));
   },
 };

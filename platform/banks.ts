@@ -14,6 +14,7 @@ import {
 } from 'react-native-fs';
 import type { ByteRanges } from '../engine/synth/bank/types';
 import type { BankStore } from './bankStore';
+import { localFile } from './localFile';
 import { unlessCancelled } from './pickerCancel';
 
 const BUILT_IN = 'bank/GeneralUser.sf2';
@@ -21,10 +22,8 @@ const BUILT_IN = 'bank/GeneralUser.sf2';
 const PRIVATE = Platform.OS === 'ios' ? LibraryDirectoryPath : DocumentDirectoryPath;
 const IMPORTED = `${PRIVATE}/banks`;
 
-const fileAt = (path: string) => new File(`file://${encodeURI(path)}`);
-
 function rangesOf(path: string): ByteRanges {
-  const file = fileAt(path);
+  const file = localFile(path);
   if (!file.exists) throw new Error('The SoundFont is no longer on this device.');
   return {
     size: file.size,
@@ -62,7 +61,7 @@ export const banks: BankStore = {
       size: picked.size ?? 0,
       async copyTo(path) {
         await mkdir(IMPORTED);
-        await new File(picked.uri).copy(fileAt(`${IMPORTED}/${path}`));
+        await new File(picked.uri).copy(localFile(`${IMPORTED}/${path}`));
       },
     };
   },
