@@ -4,6 +4,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button, ButtonRow } from './Button';
 import { Caption } from './Caption';
 import { usePalette } from './palette';
+import { usePresentation } from './usePresentation';
 
 interface Props {
   title: string;
@@ -17,8 +18,15 @@ interface Props {
 /** A menu, a short form or a question. It shows for as long as it is rendered. */
 export function Dialog({ title, action, cancelText = 'Cancel', onCancel, children }: Props) {
   const palette = usePalette();
+  const { attempt, onShow } = usePresentation();
   return (
-    <Modal transparent supportedOrientations={ANY_WAY_UP} onRequestClose={onCancel}>
+    <Modal
+      key={attempt}
+      onShow={onShow}
+      transparent
+      supportedOrientations={ANY_WAY_UP}
+      onRequestClose={onCancel}
+    >
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
         <SafeAreaView style={styles.centre}>
           <View style={[styles.box, { backgroundColor: palette.surface }]}>

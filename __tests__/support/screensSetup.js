@@ -14,3 +14,8 @@ require('react-native').View.prototype.getBoundingClientRect = () => ({
   width: 390,
   height: 600,
 });
+
+// The preset's modal never reports that it has appeared.
+require('react-native').Modal.prototype.componentDidMount = function () {
+  this.props.onShow?.();
+};
