@@ -1,22 +1,33 @@
-import { useState } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { useEffect, useState } from 'react';
+import { Keyboard, StyleSheet, TextInput } from 'react-native';
 import { usePalette } from '../../controls/palette';
 import { Stepper } from '../../controls/Stepper';
 import { MAX_FONT_SCALE, TYPE_SCALE } from '../../controls/typeScale';
 import { shownBpm } from '../../state/gig/controlsReducer';
 import { useCurrent, useGig } from '../../state/gig/GigContext';
+import { useIsPlaying } from '../../state/player';
 import { barButton } from './barButton';
 
 export function BpmControl() {
   const gig = useGig();
   const palette = usePalette();
   const bpm = useCurrent(current => current.settings.bpm);
+  const isPlaying = useIsPlaying();
   const [typed, setTyped] = useState<string | null>(null);
 
   function takeTyped() {
     if (typed !== null) gig.control({ type: 'typeBpm', text: typed });
     setTyped(null);
   }
+
+  // On a phone the field keeps the focus through a tap on Play, and through Android's Back.
+  useEffect(() => {
+    if (isPlaying) Keyboard.dismiss();
+  }, [isPlaying]);
+  useEffect(() => {
+    const hiding = Keyboard.addListener('keyboardDidHide', takeTyped);
+    return () => hiding.remove();
+  });
 
   return (
     <Stepper
