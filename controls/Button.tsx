@@ -51,6 +51,7 @@ export function Button(props: Props) {
       style={({ pressed }) => [
         styles.button,
         { borderColor, opacity: disabled ? 0.4 : 1 },
+        on && styles.on,
         grow > 0 && { flex: grow },
         pressed && { backgroundColor: `${borderColor}55` },
         style,
@@ -83,6 +84,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
   },
+  // Dark green and dark grey are hard to tell apart, so the state is not in the colour alone.
+  on: { borderWidth: 4, paddingHorizontal: 4 },
   text: { flexShrink: 1, textAlign: 'center' },
   row: { flexDirection: 'row' },
 });
