@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Caption } from '../../controls/Caption';
 import { Icon } from '../../controls/Icon';
@@ -21,6 +21,7 @@ export function SongHeading() {
   const length = midi.durationMs / 1000 / rate;
   const { seconds, seek } = usePosition(rate);
   const [dragged, setDragged] = useState<number | null>(null);
+  const isHeld = useRef(false);
 
   return (
     <View style={styles.heading}>
@@ -50,8 +51,11 @@ export function SongHeading() {
           value={dragged ?? seconds}
           maximumValue={length}
           style={styles.seek}
-          onValueChange={setDragged}
+          onSlidingStart={() => (isHeld.current = true)}
+          // A screen reader changes the value without ever holding the thumb.
+          onValueChange={to => (isHeld.current ? setDragged(to) : seek(to))}
           onSlidingComplete={to => {
+            isHeld.current = false;
             seek(to);
             setDragged(null);
           }}

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { StyleSheet, type TextStyle } from 'react-native';
+import { Platform, StyleSheet, type TextStyle } from 'react-native';
 import { FONTS } from '../../controls/typeScale';
 import { metricsOf, type Metrics } from '../../engine/sheet/display/metrics';
 import { useSettings } from '../../state/settings';
@@ -7,7 +7,8 @@ import { sheetColors, type SheetPalette } from './sheetColors';
 
 // A ligature would join two syllables, and come apart when one of them changes colour.
 const PLAIN: TextStyle = {
-  fontVariant: ['no-common-ligatures'],
+  // Phones have no such switch.
+  fontVariant: Platform.select({ web: ['no-common-ligatures'] }),
   includeFontPadding: false,
   userSelect: 'none',
 };
