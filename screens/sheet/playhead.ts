@@ -7,19 +7,35 @@ export interface Playhead {
   subscribe(listener: () => void): () => void;
 }
 
+const FRAME_MS = 1000 / 60;
+
 function playheadOf(clock: SheetClock): Playhead {
   const listeners = new Set<() => void>();
   // A song that waits at the top has sung nothing, not even a syllable on tick 0.
   const read = () => clock.tick() || -1;
   let tick = read();
+  let last: { heard: number; time: number } | null = null;
   let frame = 0;
   let leaveClock = () => {};
 
-  function update() {
+  function publish(next: number) {
     cancelAnimationFrame(frame);
-    if (clock.isRunning()) frame = requestAnimationFrame(update);
-    tick = read();
+    if (clock.isRunning()) frame = requestAnimationFrame(onFrame);
+    tick = next;
     listeners.forEach(listener => listener());
+  }
+
+  function update() {
+    last = null;
+    publish(read());
+  }
+
+  /** A frame is seen about one frame after it is made, so it shows the tick of that moment. */
+  function onFrame(time: number) {
+    const heard = read();
+    const pace = last && time > last.time ? (heard - last.heard) / (time - last.time) : 0;
+    last = heard > 0 ? { heard, time } : null;
+    publish(Math.max(tick, heard + pace * FRAME_MS));
   }
 
   return {
