@@ -52,7 +52,7 @@ export function Songs({ onEdit }: { onEdit(song: Song): void }) {
         list.scrollTo(Math.floor(nativeEvent.contentOffset.y / height))
       }
       scrollEventThrottle={50}
-      windowSize={3}
+      windowSize={2}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
     />
