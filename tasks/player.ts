@@ -72,9 +72,7 @@ export class Player {
     this.performance = performance;
     this.loaded?.sequencer.apply(performance, melodyChannel);
     if (tempoChanged) this.jumped();
-    clearTimeout(this.warmUp);
-    // Play reads them again after a failure, and reports it then.
-    this.warmUp = setTimeout(() => this.readSamples().catch(() => {}), WARM_UP_AFTER_MS);
+    this.warmUpSoon();
   }
 
   async play() {
@@ -119,6 +117,15 @@ export class Player {
 
   private applyTrial() {
     this.loaded?.sequencer.setLimit(this.limitMs);
+  }
+
+  /** The wait starts on a later turn, so that a slow render does not use it up before it is seen. */
+  private warmUpSoon() {
+    clearTimeout(this.warmUp);
+    this.warmUp = setTimeout(() => {
+      // Play reads them again after a failure, and reports it then.
+      this.warmUp = setTimeout(() => this.readSamples().catch(() => {}), WARM_UP_AFTER_MS);
+    });
   }
 
   private async readSamples() {
