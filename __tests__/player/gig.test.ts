@@ -94,6 +94,11 @@ test('nothing carries over to another song', async () => {
   expect(rig.settings()).toMatchObject({ keyOffset: 0, bpm: 80, melodyMuted: false });
 });
 
+test('an untouched mix is the same value at each look, or the mixer would draw for ever', async () => {
+  await rig.openSong('Alder');
+  expect(rig.settings().mixer).toBe(rig.settings().mixer);
+});
+
 test('tapping the song that is playing does not interrupt it', async () => {
   await rig.openSong('Alder');
   await rig.gig.playOrStop();

@@ -26,6 +26,9 @@ export interface Performance {
   mixer: ChannelMix[];
 }
 
+/** One list for all, so that a view that watches the mix sees no change where there is none. */
+const UNTOUCHED: ChannelMix[] = [];
+
 export function asWritten(bpm: number): Performance {
-  return { keyOffset: 0, bpm, melodyMuted: false, mixer: [] };
+  return { keyOffset: 0, bpm, melodyMuted: false, mixer: UNTOUCHED };
 }
